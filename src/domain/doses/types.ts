@@ -19,13 +19,24 @@ export const MEDICATION_CHANGE_TYPES = [
 ] as const;
 export type MedicationChangeType = (typeof MEDICATION_CHANGE_TYPES)[number];
 
-export interface Medication {
+export interface Schedule {
+  frequency: Frequency;
+  /** Read only when frequency is weekdays. */
+  weekdays: Weekday[];
+  reminderTimes: LocalTime[];
+}
+
+export interface PreviousSchedule extends Schedule {
+  /** The last date on which this schedule applies. */
+  endDate: LocalDate;
+}
+
+export interface Medication extends Schedule {
   id: string;
   name: string;
   dosage: string;
-  frequency: Frequency;
-  weekdays: Weekday[];
-  reminderTimes: LocalTime[];
+  /** Keeps a day that has begun on its original times. Null until the schedule is edited. */
+  previousSchedule: PreviousSchedule | null;
   notes: string;
   active: boolean;
   createdAt: Instant;
@@ -34,6 +45,7 @@ export interface Medication {
 
 /** A scheduled dose is identified by medicationId, localDate and reminderTime. */
 export interface DoseLog {
+  /** From createDoseId for a scheduled dose; a UUID for an as-needed dose. */
   id: string;
   medicationId: string;
   /** A copy, so that the log outlives an edit or deletion of its medication. */
@@ -64,9 +76,14 @@ export interface DoseSynchronization {
   /** Doses that elapsed after this instant are backfilled. Null before the first run. */
   synchronizedAt: Instant | null;
   timeZoneId: string | null;
+  /** Set by a change of UTC offset between two zones, until the user dismisses the notice. */
+  hasTimeZoneNotice: boolean;
+  isExactAlarmNoticeDismissed: boolean;
 }
 
 export const INITIAL_DOSE_SYNCHRONIZATION: DoseSynchronization = {
   synchronizedAt: null,
   timeZoneId: null,
+  hasTimeZoneNotice: false,
+  isExactAlarmNoticeDismissed: false,
 };
