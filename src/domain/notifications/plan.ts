@@ -1,0 +1,101 @@
+import type { LocalDate, LocalTime } from '../dates/localDate';
+import { resolveEpochMs } from '../dates/timestamp';
+import type { DayPart } from '../dates/timestamp';
+import type { ZonedTime } from '../dates/timeZone';
+import type { DoseDiary } from '../doses/synchronization';
+import type { Medication } from '../doses/types';
+
+import type { DoseReminder } from './doseReminders';
+import { createSnoozeReminders } from './snoozes';
+import type { Snooze } from './snoozes';
+import { selectDoseReminders } from './strategies';
+import type { DoseSubject, NotificationRequest, NotificationText } from './types';
+
+const RESERVED_SNOOZE_COUNT = 4;
+
+interface MeasurementReminder {
+  planId: string;
+  date: LocalDate;
+  dayPart: DayPart;
+  time: LocalTime;
+}
+
+export interface NotificationFormatter {
+  formatNamedDose: (medications: readonly Medication[], time: LocalTime) => NotificationText;
+  formatUnnamedDose: (time: LocalTime) => NotificationText;
+  /** For a request that can fire when its doses are answered; it must not say to take them. */
+  formatDoseCheck: (time: LocalTime) => NotificationText;
+  formatMeasurement: (dayPart: DayPart) => NotificationText;
+}
+
+export interface PlanInput extends Pick<DoseDiary, 'medications' | 'doses'> {
+  snoozes: readonly Snooze[];
+  measurementReminders: readonly MeasurementReminder[];
+  showsMedicineNames: boolean;
+  requestLimit: number;
+  formatter: NotificationFormatter;
+  now: ZonedTime;
+}
+
+export interface NotificationPlan {
+  requests: NotificationRequest[];
+  uncoveredMedications: Medication[];
+}
+
+function formatReminder(reminder: DoseReminder, input: PlanInput): NotificationText {
+  const { formatter, showsMedicineNames } = input;
+  if (!reminder.isAlwaysDue) return formatter.formatDoseCheck(reminder.time);
+  return showsMedicineNames
+    ? formatter.formatNamedDose(reminder.medications, reminder.time)
+    : formatter.formatUnnamedDose(reminder.time);
+}
+
+function createDoseRequest(
+  type: DoseSubject['type'],
+  reminder: DoseReminder,
+  input: PlanInput,
+): NotificationRequest {
+  const { trigger, time, date } = reminder;
+  const medicationIds = reminder.medications.map(({ id }) => id);
+  const day = trigger.type === 'weekly' ? trigger.weekday : (date ?? 'daily');
+  return {
+    // No two requests of one day and time share a medication, so the first id is unique.
+    identifier: [type, day, time, medicationIds[0]].join('/'),
+    ...formatReminder(reminder, input),
+    trigger,
+    subject: { type, medicationIds, time, date },
+    timeZoneId: input.now.timeZone.id,
+  };
+}
+
+function createMeasurementRequest(
+  { planId, date, dayPart, time }: MeasurementReminder,
+  { formatter, now }: PlanInput,
+): NotificationRequest {
+  return {
+    identifier: ['measurement', date, dayPart, planId].join('/'),
+    ...formatter.formatMeasurement(dayPart),
+    trigger: { type: 'date', epochMs: resolveEpochMs(date, time, now.timeZone) },
+    subject: { type: 'measurement' },
+    timeZoneId: now.timeZone.id,
+  };
+}
+
+/** Returns every request that should be scheduled now. The doses must be synchronized. */
+export function planNotifications(input: PlanInput): NotificationPlan {
+  const { medications, measurementReminders, showsMedicineNames, requestLimit, now } = input;
+  const snoozeReminders = createSnoozeReminders(input.snoozes, medications);
+  const reservedCount =
+    Math.max(RESERVED_SNOOZE_COUNT, snoozeReminders.length) + measurementReminders.length;
+  const { reminders, uncoveredMedications } = selectDoseReminders(
+    input,
+    { capacity: Math.max(0, requestLimit - reservedCount), showsMedicineNames },
+    now,
+  );
+  const requests = [
+    ...snoozeReminders.map((reminder) => createDoseRequest('snooze', reminder, input)),
+    ...reminders.map((reminder) => createDoseRequest('dose', reminder, input)),
+    ...measurementReminders.map((reminder) => createMeasurementRequest(reminder, input)),
+  ];
+  return { requests: requests.slice(0, requestLimit), uncoveredMedications };
+}

@@ -1,0 +1,54 @@
+import { MS_PER_MINUTE } from '../dates/localDate';
+import type { LocalDate } from '../dates/localDate';
+import { getTimeZone } from '../dates/timeZone';
+import type { TimeZone } from '../dates/timeZone';
+import { findDose } from '../doses/queries';
+import { createDoseId } from '../doses/schedule';
+import type { DoseLog } from '../doses/types';
+import type { Partitions } from '../partitions';
+
+import { getLatestOccurrence } from './occurrences';
+import type { DeliveredNotification, DoseSubject } from './types';
+
+/** A notification can be stamped slightly before the minute of its trigger. */
+const EARLY_DELIVERY_TOLERANCE_MS = MS_PER_MINUTE;
+
+function getDoseDate(
+  { request, deliveredAtMs }: DeliveredNotification,
+  subject: DoseSubject,
+  timeZone: TimeZone,
+): LocalDate | null {
+  const { trigger, timeZoneId } = request;
+  if (trigger.type === 'date') return subject.date;
+  // After a zone change, Android fires once more in the request's zone. The zone in which the
+  // notification fired is the one whose occurrence is closest to the delivery.
+  const epochMs = deliveredAtMs + EARLY_DELIVERY_TOLERANCE_MS;
+  const current = getLatestOccurrence(trigger, { epochMs, timeZone });
+  const original = getLatestOccurrence(trigger, { epochMs, timeZone: getTimeZone(timeZoneId) });
+  return original.epochMs > current.epochMs ? original.date : current.date;
+}
+
+export function findSubjectDoses(
+  doses: Partitions<DoseLog>,
+  { medicationIds, date, time }: DoseSubject,
+): DoseLog[] {
+  if (date === null) return [];
+  return medicationIds.flatMap(
+    (medicationId) =>
+      findDose(doses, { id: createDoseId(medicationId, date, time), localDate: date }) ?? [],
+  );
+}
+
+/** Returns the logs, answered or not, that a delivered notification is about. */
+export function findNotifiedDoses(
+  doses: Partitions<DoseLog>,
+  notification: DeliveredNotification,
+  timeZone: TimeZone,
+): DoseLog[] {
+  const { subject } = notification.request;
+  if (subject.type === 'measurement') return [];
+  return findSubjectDoses(doses, {
+    ...subject,
+    date: getDoseDate(notification, subject, timeZone),
+  });
+}
