@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from '../dates/localDate';
 import type { LocalDate, LocalTime } from '../dates/localDate';
 import { resolveEpochMs } from '../dates/timestamp';
 import type { DayPart } from '../dates/timestamp';
@@ -6,12 +7,15 @@ import type { DoseDiary } from '../doses/synchronization';
 import type { Medication } from '../doses/types';
 
 import type { DoseReminder } from './doseReminders';
-import { createSnoozeReminders } from './snoozes';
+import { findSubjectDoses } from './responses';
+import { createSnoozeReminders, listAwaitedMedications, readSnoozes } from './snoozes';
 import type { Snooze } from './snoozes';
 import { selectDoseReminders } from './strategies';
 import type { DoseSubject, NotificationRequest, NotificationText } from './types';
 
 const RESERVED_SNOOZE_COUNT = 4;
+/** An inexact Android alarm can fire this late. */
+const MAX_ALARM_DELAY_MS = MS_PER_HOUR;
 
 interface MeasurementReminder {
   planId: string;
@@ -29,7 +33,8 @@ export interface NotificationFormatter {
 }
 
 export interface PlanInput extends Pick<DoseDiary, 'medications' | 'doses'> {
-  snoozes: readonly Snooze[];
+  scheduledRequests: readonly NotificationRequest[];
+  newSnoozes: readonly Snooze[];
   measurementReminders: readonly MeasurementReminder[];
   showsMedicineNames: boolean;
   requestLimit: number;
@@ -81,19 +86,38 @@ function createMeasurementRequest(
   };
 }
 
+/** True for a one-off request that is past its time, has not fired yet and is still needed. */
+function isAwaitingDelivery(
+  { trigger, subject, timeZoneId }: NotificationRequest,
+  { doses, medications, now }: PlanInput,
+): boolean {
+  if (trigger.type !== 'date' || subject.type === 'snooze') return false;
+  const delayMs = now.epochMs - trigger.epochMs;
+  if (delayMs < 0 || delayMs > MAX_ALARM_DELAY_MS || timeZoneId !== now.timeZone.id) return false;
+  if (subject.type === 'measurement') return true;
+  const awaitedMedications = listAwaitedMedications(findSubjectDoses(doses, subject), medications);
+  return awaitedMedications.length === subject.medicationIds.length;
+}
+
 /** Returns every request that should be scheduled now. The doses must be synchronized. */
 export function planNotifications(input: PlanInput): NotificationPlan {
-  const { medications, measurementReminders, showsMedicineNames, requestLimit, now } = input;
-  const snoozeReminders = createSnoozeReminders(input.snoozes, medications);
+  const { scheduledRequests, measurementReminders, showsMedicineNames, requestLimit } = input;
+  const snoozes = [...readSnoozes(scheduledRequests, input.doses), ...input.newSnoozes];
+  const imminentRequests = [
+    ...scheduledRequests.filter((request) => isAwaitingDelivery(request, input)),
+    ...createSnoozeReminders(snoozes, input.medications).map((reminder) =>
+      createDoseRequest('snooze', reminder, input),
+    ),
+  ];
   const reservedCount =
-    Math.max(RESERVED_SNOOZE_COUNT, snoozeReminders.length) + measurementReminders.length;
+    Math.max(RESERVED_SNOOZE_COUNT, imminentRequests.length) + measurementReminders.length;
   const { reminders, uncoveredMedications } = selectDoseReminders(
     input,
     { capacity: Math.max(0, requestLimit - reservedCount), showsMedicineNames },
-    now,
+    input.now,
   );
   const requests = [
-    ...snoozeReminders.map((reminder) => createDoseRequest('snooze', reminder, input)),
+    ...imminentRequests,
     ...reminders.map((reminder) => createDoseRequest('dose', reminder, input)),
     ...measurementReminders.map((reminder) => createMeasurementRequest(reminder, input)),
   ];

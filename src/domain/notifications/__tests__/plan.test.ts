@@ -34,7 +34,8 @@ function createDiary(...schedules) {
 function createPlan(diary, overrides = {}) {
   return planNotifications({
     ...diary,
-    snoozes: [],
+    scheduledRequests: [],
+    newSnoozes: [],
     measurementReminders: [],
     showsMedicineNames: true,
     requestLimit: 64,
@@ -176,19 +177,36 @@ describe('snooze', () => {
   }
 
   it('merges the snoozes of one time into one request', () => {
-    const plan = createPlan(diary, { now, snoozes: createSnoozes(diary) });
+    const plan = createPlan(diary, { now, newSnoozes: createSnoozes(diary) });
     expect(describeOneOffs(plan)).toEqual(['2027-01-12 08:00 M0+M1']);
   });
 
   it('drops a dose that was answered since', () => {
     const taken = takeDose(diary, now, 'm0/2027-01-12/08:00');
-    const plan = createPlan(taken, { now, snoozes: createSnoozes(taken) });
+    const plan = createPlan(taken, { now, newSnoozes: createSnoozes(taken) });
     expect(describeOneOffs(plan)).toEqual(['2027-01-12 08:00 M1']);
   });
 
   it('drops a medication that was paused since', () => {
     const paused = saveInto(diary, now, { id: 'm1', active: false });
-    const plan = createPlan(paused, { now, snoozes: createSnoozes(paused) });
+    const plan = createPlan(paused, { now, newSnoozes: createSnoozes(paused) });
     expect(describeOneOffs(plan)).toEqual(['2027-01-12 08:00 M0']);
+  });
+});
+
+describe('one-off request that has not fired at its time', () => {
+  const diary = takeDose(createDiary({}, {}), NOW, 'm0/2027-01-12/08:00');
+  const scheduledRequests = createPlan(diary, { requestLimit: 12 }).requests;
+  const now = parseTime('2027-01-12 08:00');
+
+  it('stays while its dose is unanswered', () => {
+    expect(describeOneOffs(createPlan(diary, { now, scheduledRequests }))).toEqual([
+      '2027-01-12 08:00 M1',
+    ]);
+  });
+
+  it('is dropped once its dose is answered', () => {
+    const taken = takeDose(diary, now, 'm1/2027-01-12/08:00');
+    expect(describeOneOffs(createPlan(taken, { now, scheduledRequests }))).toEqual([]);
   });
 });
