@@ -46,21 +46,27 @@ function isLanguage(code: string): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
 
-export function getDeviceLanguage(locale: DeviceLocale): Language {
-  return locale.languageCodes.find(isLanguage) ?? 'en';
+type RegionalLocale = Pick<DeviceLocale, 'languageCodes' | 'regionCode'>;
+
+export function getRegionalDefaults(
+  locale: RegionalLocale,
+): Pick<Settings, 'language' | 'unitSystem' | 'glucoseUnit'> {
+  const regionCode = locale.regionCode ?? '';
+  return {
+    language: locale.languageCodes.find(isLanguage) ?? 'en',
+    unitSystem: IMPERIAL_REGIONS.includes(regionCode) ? 'imperial' : 'metric',
+    glucoseUnit: MMOL_REGIONS.includes(regionCode) ? 'mmolL' : 'mgDl',
+  };
 }
 
 /** The values that the first-launch screen starts with. */
 export function createDefaultSettings(
-  locale: DeviceLocale,
+  locale: RegionalLocale,
   anonymousId: string,
   updatedAt: Instant,
 ): Settings {
-  const regionCode = locale.regionCode ?? '';
   return {
-    language: getDeviceLanguage(locale),
-    unitSystem: IMPERIAL_REGIONS.includes(regionCode) ? 'imperial' : 'metric',
-    glucoseUnit: MMOL_REGIONS.includes(regionCode) ? 'mmolL' : 'mgDl',
+    ...getRegionalDefaults(locale),
     disclaimerAccepted: false,
     analyticsEnabled: true,
     anonymousId,

@@ -1,0 +1,5 @@
+import type { ZonedTime } from '../domain/dates/timeZone';
+
+export interface Clock {
+  getNow: () => ZonedTime;
+}
