@@ -1,0 +1,3 @@
+export function GuidedWeekLink(): null {
+  return null;
+}

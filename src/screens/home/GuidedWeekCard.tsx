@@ -1,0 +1,3 @@
+export function GuidedWeekCard(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { ScreenBackground } from '../../components/common/ScreenBackground';
+
+export function ReportScreen(): ReactElement {
+  return <ScreenBackground />;
+}
