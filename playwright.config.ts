@@ -25,7 +25,7 @@ export default defineConfig({
     { name: 'recording', testMatch: 'recording.ts' },
   ],
   webServer: {
-    command: `expo export --platform web --output-dir dist dev && expo serve dev --port ${PORT}`,
+    command: `expo export --platform web --output-dir dist dev && expo serve dev/dist --port ${PORT}`,
     port: PORT,
     timeout: 600_000,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_ANALYTICS_URL: '/analytics' },

@@ -26,7 +26,7 @@ export type StackRoutes = CsvRoutes &
     Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     /** Opens on the period that contains date, which defaults to today. */
-    History: { metric: Metric; date?: LocalDate };
+    History: { metric: Metric; date?: LocalDate; savedReadingId?: string };
     PulseMeasure: undefined;
     /** range preselects the report's dates. */
     Report: { range: DateRange } | undefined;
