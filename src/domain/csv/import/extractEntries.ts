@@ -1,0 +1,144 @@
+import { getEpochMs, getToday } from '../../dates/timestamp';
+import type { ZonedTime } from '../../dates/timeZone';
+import { MAX_NOTE_LENGTH } from '../../readings/types';
+import type { DateCandidates, DateOrder } from '../cells/calendarDate';
+import { forEachInChunks, scaleProgress } from '../progress';
+import type { ProgressListener } from '../progress';
+import type { CsvTable } from '../table/types';
+
+import { convertValues, inferGlucoseUnit } from './convertValues';
+import { readDrafts } from './readDrafts';
+import type { Drafts } from './readDrafts';
+import { createTimeResolver } from './resolveTime';
+import { settleDateOrder } from './settleDateOrder';
+import { isProblem } from './types';
+import type {
+  EntryDraft,
+  ImportAnswers,
+  ImportEntry,
+  ImportQuestions,
+  Problem,
+  SkippedRow,
+} from './types';
+
+export interface Extraction {
+  questions: ImportQuestions;
+  /** While true, entries and skippedRows are empty. */
+  needsAnswers: boolean;
+  /** In file order. */
+  entries: ImportEntry[];
+  skippedRows: SkippedRow[];
+}
+
+const READING_PROGRESS = 0.6;
+const SURVEY_PROGRESS = 0.65;
+const QUESTION_KEYS = ['dateOrder', 'glucoseUnit', 'weightUnit'] as const;
+
+/** Settles the date order and the units from all rows, and lists what remains to be asked. */
+async function surveyDrafts(
+  drafts: readonly EntryDraft[],
+  now: ZonedTime,
+  onProgress: ProgressListener,
+): Promise<{ settled: ImportAnswers; questions: ImportQuestions }> {
+  const dates = new Set<DateCandidates>();
+  const unitlessValues = { glucose: [] as number[], bmi: [] as number[] };
+  await forEachInChunks(drafts, onProgress, ({ date, values }) => {
+    if (date.dayFirst !== date.monthFirst || date.dayFirst !== date.yearFirst) dates.add(date);
+    if (values.metric !== 'glucose' && values.metric !== 'bmi') return;
+    const [quantity] = values.quantities;
+    if (quantity?.unit === null) unitlessValues[values.metric].push(quantity.value);
+  });
+
+  const settled: ImportAnswers = {};
+  const questions: ImportQuestions = {};
+  const dateOrder = settleDateOrder([...dates], getToday(now));
+  if (typeof dateOrder === 'string') settled.dateOrder = dateOrder;
+  else questions.dateOrder = dateOrder;
+
+  const [glucoseValue] = unitlessValues.glucose;
+  const glucoseUnit = inferGlucoseUnit(unitlessValues.glucose);
+  if (glucoseUnit) settled.glucoseUnit = glucoseUnit;
+  else if (glucoseValue !== undefined) questions.glucoseUnit = { exampleValue: glucoseValue };
+
+  // Any weight in kilograms is also somebody's weight in pounds, so it is always asked.
+  const [weightValue] = unitlessValues.bmi;
+  if (weightValue !== undefined) questions.weightUnit = { exampleValue: weightValue };
+  return { settled, questions };
+}
+
+function truncateNote(note: string): string {
+  // The cut must not leave the first half of a surrogate pair.
+  return note.slice(0, MAX_NOTE_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
+}
+
+function createEntryResolver(
+  choices: ImportAnswers,
+  now: ZonedTime,
+): (draft: EntryDraft) => ImportEntry | Problem {
+  const resolveTime = createTimeResolver(now.timeZone);
+  const dateOrder: DateOrder = choices.dateOrder ?? 'dayFirst';
+  return (draft) => {
+    const date = draft.date[dateOrder];
+    if (date === null) return { reason: 'invalidDate', text: draft.date.text };
+    const { measuredAt, timeKind } = resolveTime(date, draft);
+    if (getEpochMs(measuredAt) > now.epochMs) {
+      return { reason: 'futureDate', text: measuredAt.slice(0, 16).replace('T', ' ') };
+    }
+    const values =
+      'quantities' in draft.values ? convertValues(draft.values, choices) : draft.values;
+    if (isProblem(values)) return values;
+    const isNoteTruncated = draft.note.length > MAX_NOTE_LENGTH;
+    return {
+      lineNumber: draft.lineNumber,
+      measuredAt,
+      timeKind,
+      isOwnExport: draft.isOwnExport,
+      note: isNoteTruncated ? truncateNote(draft.note) : draft.note,
+      isNoteTruncated,
+      values,
+    };
+  };
+}
+
+function compareLineNumbers(first: { lineNumber: number }, second: { lineNumber: number }): number {
+  return first.lineNumber - second.lineNumber;
+}
+
+/** Reads the tables with their current column roles. It uses an answer only where it has to ask. */
+export async function extractEntries(
+  tables: readonly CsvTable[],
+  answers: ImportAnswers,
+  now: ZonedTime,
+  onProgress: ProgressListener,
+): Promise<Extraction> {
+  const result: Drafts = { drafts: [], skippedRows: [] };
+  const tableProgress = READING_PROGRESS / tables.length;
+  for (const [index, table] of tables.entries()) {
+    const start = index * tableProgress;
+    await readDrafts(table, result, scaleProgress(onProgress, start, start + tableProgress));
+  }
+  const { drafts, skippedRows } = result;
+  const { settled, questions } = await surveyDrafts(
+    drafts,
+    now,
+    scaleProgress(onProgress, READING_PROGRESS, SURVEY_PROGRESS),
+  );
+  if (QUESTION_KEYS.some((key) => questions[key] && !answers[key])) {
+    return { questions, needsAnswers: true, entries: [], skippedRows: [] };
+  }
+
+  const resolveEntry = createEntryResolver({ ...answers, ...settled }, now);
+  const entries: ImportEntry[] = [];
+  await forEachInChunks(drafts, scaleProgress(onProgress, SURVEY_PROGRESS, 1), (draft) => {
+    const entry = resolveEntry(draft);
+    if (isProblem(entry)) skippedRows.push({ lineNumber: draft.lineNumber, ...entry });
+    else entries.push(entry);
+  });
+  if (tables.length > 1) entries.sort(compareLineNumbers);
+  return {
+    questions,
+    needsAnswers: false,
+    entries,
+    skippedRows: skippedRows.sort(compareLineNumbers),
+  };
+}
