@@ -37,7 +37,11 @@ export interface FakePulseCamera extends PulseCamera {
   isTorchOn: () => boolean;
   /** Takes the camera away, as a call does. */
   interrupt: () => void;
+  /** Delivers the next `durationMs` of frames at once. */
+  fastForward: (durationMs: number) => void;
 }
+
+type CameraSession = Pick<FakePulseCamera, 'interrupt' | 'fastForward'>;
 
 const DEFAULT_STATE: FakePulseCameraState = {
   permission: 'granted',
@@ -99,7 +103,7 @@ export function createFakePulseCamera(
   initialState: Partial<FakePulseCameraState> = {},
 ): FakePulseCamera {
   let state = { ...DEFAULT_STATE, ...initialState };
-  let interruptSession: (() => void) | null = null;
+  let session: CameraSession | null = null;
   const listeners = new Set<() => void>();
 
   function getState(): FakePulseCameraState {
@@ -130,17 +134,17 @@ export function createFakePulseCamera(
         return;
       }
       const getDueFrames = createFrameSource();
-      const intervalId = setInterval(() => {
-        const frames = getDueFrames(state);
-        if (state.fault !== 'noFrames') frames.forEach((frame) => reportFrame(frame));
-      }, FRAME_INTERVAL_MS);
-      interruptSession = () => {
-        clearInterval(intervalId);
-        reportInterruption();
-      };
+      function deliverFrames(durationMs: number): void {
+        for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_INTERVAL_MS) {
+          const frames = getDueFrames(state);
+          if (state.fault !== 'noFrames') frames.forEach((frame) => reportFrame(frame));
+        }
+      }
+      const intervalId = setInterval(() => deliverFrames(FRAME_INTERVAL_MS), FRAME_INTERVAL_MS);
+      session = { fastForward: deliverFrames, interrupt: () => reportInterruption() };
       return () => {
         clearInterval(intervalId);
-        interruptSession = null;
+        session = null;
       };
     }, []);
 
@@ -158,7 +162,8 @@ export function createFakePulseCamera(
     getState,
     setState,
     subscribe,
-    isTorchOn: () => interruptSession !== null,
-    interrupt: () => interruptSession?.(),
+    isTorchOn: () => session !== null,
+    interrupt: () => session?.interrupt(),
+    fastForward: (durationMs) => session?.fastForward(durationMs),
   };
 }
