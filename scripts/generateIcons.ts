@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { getChromiumLaunchOptions } from './chromium';
+
 const ASSETS_DIRECTORY = path.join(__dirname, '../assets');
 
 interface Layer {
@@ -36,8 +38,7 @@ function createLayerHtml({ sourceName, scale }: Layer): string {
 }
 
 async function generateIcons(): Promise<void> {
-  const executablePath = process.env.CHROMIUM_PATH as string | undefined;
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     for (const { name, sizePx, layers } of ICONS) {
       const page = await browser.newPage({ viewport: { width: sizePx, height: sizePx } });
