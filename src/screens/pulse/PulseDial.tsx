@@ -15,17 +15,18 @@ import { CHECK_DURATION_SEC } from './liveCheck';
 import type { LiveStatus } from './liveCheck';
 
 const SIZE_RANGE = { min: 168, max: 264 };
-/** Screen height that everything around the dial takes at a font scale of 1. */
+/** Screen height that everything around the dial takes. */
 const RESERVED_HEIGHT = 560;
 /** The face's diameter relative to the ring's. */
 const FACE_RATIO = 0.8;
 /** Below this size, three digits of the large figure do not fit the face. */
 const MIN_LARGE_FIGURE_SIZE = 220;
-const NO_VALUE = '––';
+const NO_VALUE = '--';
 
 export function useDialSize(): number {
-  const { height, fontScale } = useLayout();
-  return clampToRange(height - RESERVED_HEIGHT * fontScale, SIZE_RANGE);
+  const { height, hasLargeText } = useLayout();
+  const max = hasLargeText ? MIN_LARGE_FIGURE_SIZE : SIZE_RANGE.max;
+  return clampToRange(height - RESERVED_HEIGHT, { ...SIZE_RANGE, max });
 }
 
 function Glow({ size }: { size: number }): ReactElement {

@@ -8,6 +8,7 @@ import { Button } from '../../components/common/Button';
 import { Row } from '../../components/common/Row';
 import { Text } from '../../components/common/Text';
 import type { PulseEstimate } from '../../domain/pulse/types';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import { trackEvent } from '../../store/thunks/analytics';
@@ -38,6 +39,7 @@ export function RunningCheck({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { system } = useServices();
+  const { hasLargeText } = useLayout();
   // The screen stays mounted during its exit transition and under other screens.
   const isFocused = useIsFocused();
   const [check] = useState(createLiveCheck);
@@ -69,20 +71,22 @@ export function RunningCheck({
         <PulseDial status={status} />
         <CheckPrompt status={status} />
       </View>
-      <SignalCard check={check} status={status} />
-      <Row gap={SPACING.md} style={styles.instruction}>
-        <View aria-hidden style={styles.preview}>
-          {isFocused && !isFinished && (
-            <LivePreview check={check} status={status} onFailure={onFailure} />
-          )}
-        </View>
-        <View style={styles.instructionTexts}>
-          <Text variant="bodyStrong">{t('pulse.coverLens')}</Text>
-          <Text variant="caption" tone="secondary">
-            {t(status.phase === 'waiting' ? 'pulse.findLens' : 'pulse.restLightly')}
-          </Text>
-        </View>
-      </Row>
+      <View style={[styles.feedback, hasLargeText && styles.previewFirst]}>
+        <SignalCard check={check} status={status} />
+        <Row gap={SPACING.md} style={styles.instruction}>
+          <View aria-hidden style={styles.preview}>
+            {isFocused && !isFinished && (
+              <LivePreview check={check} status={status} onFailure={onFailure} />
+            )}
+          </View>
+          <View style={styles.instructionTexts}>
+            <Text variant="bodyStrong">{t('pulse.coverLens')}</Text>
+            <Text variant="caption" tone="secondary">
+              {t(status.phase === 'waiting' ? 'pulse.findLens' : 'pulse.restLightly')}
+            </Text>
+          </View>
+        </Row>
+      </View>
       <View>
         <Button
           variant="plain"
@@ -102,6 +106,9 @@ export function RunningCheck({
 
 const styles = StyleSheet.create({
   dialArea: { alignItems: 'center', flexGrow: 1, gap: SPACING.md, justifyContent: 'center' },
+  feedback: { gap: SPACING.md },
+  // The user cannot scroll to the preview while holding a finger on the lens.
+  previewFirst: { flexDirection: 'column-reverse' },
   instruction: { paddingHorizontal: SPACING.xs },
   instructionTexts: { flex: 1 },
   preview: {
