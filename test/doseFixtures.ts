@@ -3,7 +3,7 @@ import { getTimeZone } from '../src/domain/dates/timeZone';
 import { applyMedicationSave } from '../src/domain/doses/editing';
 import { DOSE_SCHEME } from '../src/domain/doses/partitionScheme';
 import { answerDose } from '../src/domain/doses/status';
-import { synchronizeDoses } from '../src/domain/doses/synchronization';
+import { reconcileDoses } from '../src/domain/doses/synchronization';
 import { INITIAL_DOSE_SYNCHRONIZATION } from '../src/domain/doses/types';
 import { changePartitions } from '../src/domain/partitions';
 
@@ -62,7 +62,7 @@ export function describeDoses(diary, date) {
 }
 
 export function takeDose(storedDiary, now, doseId) {
-  const diary = synchronizeDoses(storedDiary, now);
+  const diary = reconcileDoses(storedDiary, now);
   const dose = listDoses(diary).find(({ id }) => id === doseId);
   const saved = [answerDose(dose, 'taken', now)];
   return { ...diary, doses: changePartitions(diary.doses, { saved }, DOSE_SCHEME) };

@@ -6,7 +6,7 @@ import type { ZonedTime } from '../dates/timeZone';
 import { listDosesFrom } from './queries';
 import { getScheduleOnDate, listScheduledWeekdays } from './schedule';
 import { isAnswered, isUpcoming } from './status';
-import { MAX_DATE_SHIFT_DAYS, synchronizeDoses } from './synchronization';
+import { MAX_DATE_SHIFT_DAYS, reconcileDoses } from './synchronization';
 import type { DoseDiary } from './synchronization';
 import type {
   Medication,
@@ -117,7 +117,7 @@ function applyEdit(
       timeZoneId: now.timeZone.id,
     },
   };
-  return synchronizeDoses(editedDiary, now);
+  return reconcileDoses(editedDiary, now);
 }
 
 /** Adds the medication, or replaces the one with its id, and updates its future doses. */
@@ -127,7 +127,7 @@ export function applyMedicationSave(
   context: EditContext,
 ): DoseDiary {
   const { now } = context;
-  const diary = synchronizeDoses(storedDiary, now);
+  const diary = reconcileDoses(storedDiary, now);
   const stored = diary.medications.find(({ id }) => id === input.id);
   const updatedAt = toInstant(now.epochMs);
   const medication: Medication = {
@@ -152,7 +152,7 @@ export function applyMedicationDeletion(
   medicationId: string,
   context: EditContext,
 ): DoseDiary {
-  const diary = synchronizeDoses(storedDiary, context.now);
+  const diary = reconcileDoses(storedDiary, context.now);
   const stored = diary.medications.find(({ id }) => id === medicationId);
   if (!stored) return diary;
   const medications = diary.medications.filter((other) => other !== stored);

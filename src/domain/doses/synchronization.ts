@@ -144,7 +144,7 @@ function generateAbsentDoses(
  * Backfills elapsed doses, marks missed ones and extends the logs to 7 days ahead. Returns the same
  * object when there is nothing to store.
  */
-export function synchronizeDoses(diary: DoseDiary, now: ZonedTime): DoseDiary {
+export function reconcileDoses(diary: DoseDiary, now: ZonedTime): DoseDiary {
   const { doseSynchronization, medications } = diary;
   const previousTime = getPreviousTime(doseSynchronization, now);
   const revisedDoses = reviseUnansweredDoses(diary, previousTime, now);

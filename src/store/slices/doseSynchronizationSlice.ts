@@ -1,14 +1,8 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-import type { Diary } from '../../domain/diary';
 import { INITIAL_DOSE_SYNCHRONIZATION } from '../../domain/doses/types';
 
-const initialState: Diary['doseSynchronization'] = INITIAL_DOSE_SYNCHRONIZATION;
+import { createDoseDiaryReducer } from './doseDiary';
 
-const doseSynchronizationSlice = createSlice({
-  name: 'doseSynchronization',
-  initialState,
-  reducers: {},
-});
-
-export const doseSynchronizationReducer = doseSynchronizationSlice.reducer;
+export const doseSynchronizationReducer = createDoseDiaryReducer(
+  'doseSynchronization',
+  INITIAL_DOSE_SYNCHRONIZATION,
+);

@@ -1,9 +1,3 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createDoseDiaryReducer } from './doseDiary';
 
-import type { Diary } from '../../domain/diary';
-
-const initialState: Diary['doses'] = {};
-
-const dosesSlice = createSlice({ name: 'doses', initialState, reducers: {} });
-
-export const dosesReducer = dosesSlice.reducer;
+export const dosesReducer = createDoseDiaryReducer('doses', {});

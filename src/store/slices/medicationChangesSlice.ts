@@ -1,13 +1,3 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createDoseDiaryReducer } from './doseDiary';
 
-import type { Diary } from '../../domain/diary';
-
-const initialState: Diary['medicationChanges'] = [];
-
-const medicationChangesSlice = createSlice({
-  name: 'medicationChanges',
-  initialState,
-  reducers: {},
-});
-
-export const medicationChangesReducer = medicationChangesSlice.reducer;
+export const medicationChangesReducer = createDoseDiaryReducer('medicationChanges', []);

@@ -1,9 +1,3 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createDoseDiaryReducer } from './doseDiary';
 
-import type { Diary } from '../../domain/diary';
-
-const initialState: Diary['medications'] = [];
-
-const medicationsSlice = createSlice({ name: 'medications', initialState, reducers: {} });
-
-export const medicationsReducer = medicationsSlice.reducer;
+export const medicationsReducer = createDoseDiaryReducer('medications', []);

@@ -9,50 +9,48 @@ import {
   takeDose,
 } from '../../../../test/doseFixtures';
 import { toInstant } from '../../dates/timestamp';
-import { synchronizeDoses } from '../synchronization';
+import { reconcileDoses } from '../synchronization';
 
 const diary = saveInto(EMPTY_DOSE_DIARY, parseTime('2027-01-12 07:00'));
 
 describe('elapsed time', () => {
   it('extends the logs to 7 days ahead', () => {
-    const result = synchronizeDoses(diary, parseTime('2027-01-14 07:00'));
+    const result = reconcileDoses(diary, parseTime('2027-01-14 07:00'));
     expect(listDoses(result).at(-1).localDate).toBe('2027-01-21');
   });
 
   it('returns the same diary when nothing changed', () => {
-    expect(synchronizeDoses(diary, parseTime('2027-01-12 09:59'))).toBe(diary);
+    expect(reconcileDoses(diary, parseTime('2027-01-12 09:59'))).toBe(diary);
   });
 
   it('stores nothing for a diary without medications', () => {
-    expect(synchronizeDoses(EMPTY_DOSE_DIARY, parseTime('2027-01-12 07:00'))).toBe(
-      EMPTY_DOSE_DIARY,
-    );
+    expect(reconcileDoses(EMPTY_DOSE_DIARY, parseTime('2027-01-12 07:00'))).toBe(EMPTY_DOSE_DIARY);
   });
 
   it('marks a dose as missed exactly 2 hours after its time', () => {
-    const result = synchronizeDoses(diary, parseTime('2027-01-12 10:00'));
+    const result = reconcileDoses(diary, parseTime('2027-01-12 10:00'));
     expect(describeDoses(result, '2027-01-12')).toEqual(['08:00 missed']);
   });
 
   it('backfills 12 unopened days as missed', () => {
-    const result = synchronizeDoses(diary, parseTime('2027-01-24 07:00'));
+    const result = reconcileDoses(diary, parseTime('2027-01-24 07:00'));
     expect(listDoses(result).filter((dose) => dose.status === 'missed')).toHaveLength(12);
   });
 
   it('backfills at most 366 days beyond the stored logs', () => {
-    const result = synchronizeDoses(diary, parseTime('2037-01-12 07:00'));
+    const result = reconcileDoses(diary, parseTime('2037-01-12 07:00'));
     expect(listDoses(result)[8].localDate).toBe('2036-01-12');
   });
 
   it('keeps the reference of a month that did not change', () => {
-    const march = synchronizeDoses(diary, parseTime('2027-03-10 12:00'));
-    const result = synchronizeDoses(march, parseTime('2027-03-11 12:00'));
+    const march = reconcileDoses(diary, parseTime('2027-03-10 12:00'));
+    const result = reconcileDoses(march, parseTime('2027-03-11 12:00'));
     expect(result.doses['2027-02']).toBe(march.doses['2027-02']);
   });
 
   it('reopens doses that were missed under a clock that ran ahead', () => {
-    const ahead = synchronizeDoses(diary, parseTime('2027-06-01 12:00'));
-    const result = synchronizeDoses(ahead, parseTime('2027-01-12 07:30'));
+    const ahead = reconcileDoses(diary, parseTime('2027-06-01 12:00'));
+    const result = reconcileDoses(ahead, parseTime('2027-01-12 07:30'));
     expect(new Set(listDoses(result).map((dose) => dose.status))).toEqual(new Set(['pending']));
   });
 });
@@ -64,7 +62,7 @@ describe('restored backup', () => {
       ...diary.doseSynchronization,
       synchronizedAt: toInstant(now.epochMs),
     };
-    const result = synchronizeDoses({ ...diary, doseSynchronization }, now);
+    const result = reconcileDoses({ ...diary, doseSynchronization }, now);
     expect(listDoses(result)[0].localDate).toBe('2027-05-04');
   });
 
@@ -72,14 +70,14 @@ describe('restored backup', () => {
     const now = parseTime('2027-01-12 08:30');
     const taken = takeDose(diary, now, 'amlodipine/2027-01-12/08:00');
     const medications = [{ ...taken.medications[0], reminderTimes: ['09:00'] }];
-    const result = synchronizeDoses({ ...taken, medications }, now);
+    const result = reconcileDoses({ ...taken, medications }, now);
     expect(describeDoses(result, '2027-01-12')).toEqual(['08:00 taken']);
   });
 });
 
 describe('time-zone change', () => {
   const taken = takeDose(diary, parseTime('2027-01-12 08:05'), 'amlodipine/2027-01-12/08:00');
-  const inNewYork = synchronizeDoses(taken, parseTime('2027-01-12 06:00', NEW_YORK));
+  const inNewYork = reconcileDoses(taken, parseTime('2027-01-12 06:00', NEW_YORK));
 
   it('does not repeat a taken dose when its time occurs again', () => {
     expect(describeDoses(inNewYork, '2027-01-12')).toEqual(['08:00 taken']);
@@ -90,13 +88,13 @@ describe('time-zone change', () => {
   });
 
   it('keeps an unanswered dose pending when its time is still ahead in the new zone', () => {
-    const result = synchronizeDoses(diary, parseTime('2027-01-12 06:00', NEW_YORK));
+    const result = reconcileDoses(diary, parseTime('2027-01-12 06:00', NEW_YORK));
     expect(describeDoses(result, '2027-01-12')).toEqual(['08:00 pending']);
   });
 
   it('does not backfill the morning before the medication was saved', () => {
     const saved = saveInto(EMPTY_DOSE_DIARY, parseTime('2027-01-12 15:00'));
-    const result = synchronizeDoses(saved, parseTime('2027-01-12 20:00', NEW_YORK));
+    const result = reconcileDoses(saved, parseTime('2027-01-12 20:00', NEW_YORK));
     expect(describeDoses(result, '2027-01-12')).toEqual([]);
   });
 
@@ -105,7 +103,7 @@ describe('time-zone change', () => {
   });
 
   it('sets no notice for a zone with the same offset', () => {
-    const result = synchronizeDoses(diary, parseTime('2027-01-12 07:30', 'Asia/Samarkand'));
+    const result = reconcileDoses(diary, parseTime('2027-01-12 07:30', 'Asia/Samarkand'));
     expect(result.doseSynchronization.hasTimeZoneNotice).toBe(false);
   });
 });
@@ -122,7 +120,7 @@ describe('daylight saving', () => {
     const saved = saveInto(EMPTY_DOSE_DIARY, parseTime('2027-11-06 12:00', NEW_YORK), {
       reminderTimes: ['01:30'],
     });
-    const result = synchronizeDoses(saved, parseTime('2027-11-07 12:00', NEW_YORK));
+    const result = reconcileDoses(saved, parseTime('2027-11-07 12:00', NEW_YORK));
     expect(describeDoses(result, '2027-11-07')).toEqual(['01:30 missed']);
   });
 });

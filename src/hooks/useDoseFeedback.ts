@@ -1,0 +1,53 @@
+import { getLocalTime } from '../domain/dates/timestamp';
+import type { DoseLog } from '../domain/doses/types';
+import { joinList } from '../i18n/doseText';
+import { undoAnswers } from '../store/thunks/doses';
+import type { ResponseResult } from '../store/thunks/notificationResponses';
+
+import { showFlashMessage } from './flashMessage';
+import { useFormatter } from './useFormatter';
+import { useSave } from './useSave';
+import { useServices } from './useServices';
+import { useAppDispatch } from './useStore';
+
+/** Returns a function that tells the user what an action on a dose did, and offers Undo. */
+export function useDoseFeedback(): (result: ResponseResult) => void {
+  const dispatch = useAppDispatch();
+  const formatter = useFormatter();
+  const { system } = useServices();
+  const { t, formatTime } = formatter;
+  const { save: undo } = useSave((doses: DoseLog[]) => dispatch(undoAnswers(doses)));
+
+  return (result) => {
+    switch (result.type) {
+      case 'answered': {
+        const names = joinList(
+          formatter,
+          result.doses.map((dose) => dose.medicationName),
+        );
+        const key = result.status === 'taken' ? 'markedTaken' : 'markedSkipped';
+        system.playHaptic('success');
+        return showFlashMessage({
+          text: t(`medications.dose.${key}`, { names }),
+          action: { label: t('common.undo'), onPress: () => undo(result.doses) },
+        });
+      }
+      case 'alreadyAnswered': {
+        const time = formatTime(getLocalTime(result.actedAt));
+        const key = result.status === 'taken' ? 'alreadyTaken' : 'alreadySkipped';
+        system.playHaptic('warning');
+        return showFlashMessage({ text: t(`medications.dose.${key}`, { time }) });
+      }
+      case 'notScheduled':
+        return showFlashMessage({ text: t('medications.dose.notScheduled'), isError: true });
+      case 'snoozed':
+        return showFlashMessage({
+          text: t('medications.dose.snoozed', { time: formatTime(result.time) }),
+        });
+      case 'snoozeFailed':
+        return showFlashMessage({ text: t('medications.dose.snoozeFailed'), isError: true });
+      case 'opened':
+        return;
+    }
+  };
+}

@@ -1,0 +1,26 @@
+import { reminderStatusChanged } from '../slices/reminderStatusSlice';
+import type { AppThunk } from '../types';
+
+import { configureScheduler, synchronizeDoses } from './synchronizeDoses';
+
+/** Shows the system prompt where that is still possible, and schedules what it allows. */
+export function requestReminderPermission(): AppThunk {
+  return async (dispatch, _getState, { notificationScheduler }) => {
+    await dispatch(configureScheduler());
+    dispatch(
+      reminderStatusChanged({ permission: await notificationScheduler.requestPermission() }),
+    );
+    void dispatch(synchronizeDoses());
+  };
+}
+
+export function openExactAlarmSettings(): AppThunk {
+  return async (dispatch, _getState, { enqueueReminderTask, notificationScheduler }) => {
+    await notificationScheduler.openExactAlarmSettings();
+    // Alarms that were set before the permission stay inexact until they are set again.
+    await enqueueReminderTask(() =>
+      Promise.resolve(dispatch(reminderStatusChanged({ areAlarmsArmed: false }))),
+    );
+    await dispatch(synchronizeDoses());
+  };
+}
