@@ -2,7 +2,7 @@ import { deepStrictEqual } from 'node:assert';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { createImportPreview } from './createImportPreview';
+import { listImportEntries } from './listImportEntries';
 
 /** Their headers are outside the app's languages, so the user may have to assign the columns. */
 const EXCLUDED_FILE_NAMES = ['mysugr_danish.csv', 'contour_polish.csv'];
@@ -14,7 +14,7 @@ function reportFailure(error: unknown): void {
 
 async function checkSample(filePath: string): Promise<void> {
   const expectedText = await readFile(filePath.replace(/\.csv$/, '.expected.json'), 'utf8');
-  const { entries } = await createImportPreview(await readFile(filePath));
+  const { entries } = await listImportEntries(await readFile(filePath));
   deepStrictEqual({ entries }, JSON.parse(expectedText));
 }
 

@@ -25,8 +25,12 @@ const GLUCOSE = {
   note: '',
 };
 
+async function exportText(readings, options) {
+  return (await exportReadings(readings, options, ignoreProgress)).join('');
+}
+
 async function exportLines(reading, options = {}) {
-  const text = await exportReadings([reading], { ...OPTIONS, ...options }, ignoreProgress);
+  const text = await exportText([reading], { ...OPTIONS, ...options });
   return text.split('\r\n');
 }
 
@@ -134,11 +138,7 @@ describe('export then import', () => {
 
   it.each(LANGUAGES)('reproduces any readings exported in %s', async (language) => {
     const property = fc.asyncProperty(readingLists, options, async (lists, units) => {
-      const text = await exportReadings(
-        Object.values(lists).flat(),
-        { ...units, language },
-        ignoreProgress,
-      );
+      const text = await exportText(Object.values(lists).flat(), { ...units, language });
       expect(listContents(await importReadings(text))).toEqual(listContents(lists));
     });
     await fc.assert(property, { seed: LANGUAGES.indexOf(language), numRuns: 25 });
@@ -146,11 +146,7 @@ describe('export then import', () => {
 
   it('adds nothing to the diary that it came from', async () => {
     const property = fc.asyncProperty(readingLists, options, async (lists, units) => {
-      const text = await exportReadings(
-        Object.values(lists).flat(),
-        { ...OPTIONS, ...units },
-        ignoreProgress,
-      );
+      const text = await exportText(Object.values(lists).flat(), { ...OPTIONS, ...units });
       const { entries } = await extractCsv(text);
       expect(await removeDuplicates(entries, toPartitions(lists), ignoreProgress)).toEqual([]);
     });
@@ -158,7 +154,7 @@ describe('export then import', () => {
   });
 
   it('keeps two readings that are equal in every field', async () => {
-    const text = await exportReadings([GLUCOSE, GLUCOSE], OPTIONS, ignoreProgress);
+    const text = await exportText([GLUCOSE, GLUCOSE], OPTIONS);
     expect((await importReadings(text)).glucose).toHaveLength(2);
   });
 });
@@ -174,7 +170,8 @@ describe('the dose export', () => {
       ...{ localDate: '2026-03-14', reminderTime: null, medicationName: '=cmd', dosage: '2,5 mg' },
       ...{ status: 'taken', actedAt: '2026-03-14T08:05:00+01:00' },
     };
-    expect(await exportDoses([dose], labels, ',', ignoreProgress)).toBe(
+    const parts = await exportDoses([dose], labels, ',', ignoreProgress);
+    expect(parts.join('')).toBe(
       '\uFEFFDate;Due;Medicine;Dosage;Status;Marked\r\n' +
         `2026-03-14;As needed;"'=cmd";2,5 mg;Taken;2026-03-14 08:05\r\n`,
     );

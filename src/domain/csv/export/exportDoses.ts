@@ -23,7 +23,7 @@ export function exportDoses(
   labels: DoseExportLabels,
   decimalSeparator: string,
   onProgress: ProgressListener,
-): Promise<string> {
+): Promise<string[]> {
   const columns: CsvColumn<DoseLog>[] = [
     { header: labels.date, getCell: (dose) => dose.localDate },
     { header: labels.scheduledTime, getCell: (dose) => dose.reminderTime ?? labels.asNeeded },

@@ -90,7 +90,7 @@ export function exportReadings(
   readings: readonly Reading[],
   options: ExportOptions,
   onProgress: ProgressListener,
-): Promise<string> {
+): Promise<string[]> {
   const sortedReadings: ExportedReading[] = sortRecords(readings, READING_SCHEME);
   return formatCsv(sortedReadings, createColumns(options), options.decimalSeparator, onProgress);
 }

@@ -15,13 +15,16 @@ export interface CsvColumn<TRecord> {
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
 
-/** Excel expects semicolons between cells wherever the decimal separator is a comma. */
+/**
+ * Returns the file's text in parts. Excel expects semicolons between cells wherever the decimal
+ * separator is a comma.
+ */
 export async function formatCsv<TRecord>(
   records: readonly TRecord[],
   columns: readonly CsvColumn<TRecord>[],
   decimalSeparator: string,
   onProgress: ProgressListener,
-): Promise<string> {
+): Promise<string[]> {
   const usesDecimalComma = decimalSeparator === ',';
   const formatCell = (cell: CsvCell): CsvCell =>
     typeof cell === 'number' && usesDecimalComma ? String(cell).replace('.', ',') : cell;
@@ -34,11 +37,11 @@ export async function formatCsv<TRecord>(
       quotes: (cell: CsvCell) => typeof cell === 'string' && /[;\t]|,\D/.test(cell),
     }) + LINE_END;
 
-  const parts = [BYTE_ORDER_MARK, formatRows([columns.map(({ header }) => header)])];
+  const parts = [BYTE_ORDER_MARK + formatRows([columns.map(({ header }) => header)])];
   await forEachChunk(records, onProgress, (chunk) => {
     // Null is written as an empty cell.
     const rows = chunk.map((record) => columns.map(({ getCell }) => formatCell(getCell(record))));
     parts.push(formatRows(rows));
   });
-  return parts.join('');
+  return parts;
 }

@@ -15,10 +15,6 @@ interface ImportContext {
   heightCm: number | null;
 }
 
-export function needsHeight({ values }: ImportEntry): boolean {
-  return values.metric === 'bmi' && values.heightCm === null;
-}
-
 export async function createReadings(
   entries: readonly ImportEntry[],
   { importId, importedAt, heightCm: defaultHeightCm }: ImportContext,

@@ -10,7 +10,8 @@ import type { EntryDraft, ImportEntry } from './types';
 type ResolvedTime = Pick<ImportEntry, 'measuredAt' | 'timeKind'>;
 type OffsetFinder = (date: LocalDate, clockTime: string) => string;
 
-const DEFAULT_CLOCK_TIME = '12:00:00';
+/** The time of a row that has none. */
+export const DEFAULT_TIME = '12:00';
 const OFFSET_START_INDEX = 19;
 const ZONE_ID_PATTERN = /^[A-Z][A-Za-z]+\/[A-Za-z_/-]+$/;
 
@@ -47,7 +48,7 @@ export function createTimeResolver(
   });
 
   return (date, { time, timeZoneText }) => {
-    const clockTime = time?.clockTime ?? DEFAULT_CLOCK_TIME;
+    const clockTime = time?.clockTime ?? `${DEFAULT_TIME}:00`;
     if (time?.utcOffset === 'Z') {
       const epochMs = getEpochMs(`${date}T${clockTime}Z`);
       return {

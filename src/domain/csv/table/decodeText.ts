@@ -12,6 +12,9 @@ export const TEXT_ENCODINGS = [
 ] as const;
 export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
 
+const EXCERPT_SOURCE_BYTES = 65_536;
+const EXCERPT_LENGTH = 40;
+
 const FILE_SIGNATURES: readonly (readonly [string, CsvRefusalReason])[] = [
   // ZIP, the container of .xlsx, .ods and .numbers
   ['PK\x03\x04', 'spreadsheet'],
@@ -32,4 +35,12 @@ export function decodeText(bytes: Uint8Array, encoding: TextEncoding | null): st
   const text = legacyHookDecode(bytes, encoding ?? 'utf-8');
   if (encoding === null && text.includes('\uFFFD')) throw new CsvRefusalError('encodingRequired');
   return text;
+}
+
+/** Returns a short excerpt around the first character that an encoding can change. */
+export function decodeExcerpt(bytes: Uint8Array, encoding: TextEncoding): string {
+  const text = decodeText(bytes.subarray(0, EXCERPT_SOURCE_BYTES), encoding);
+  const index = Math.max(0, text.search(/[^\0-~]/));
+  const startIndex = Math.max(text.lastIndexOf('\n', index) + 1, index - EXCERPT_LENGTH / 4);
+  return text.slice(startIndex, startIndex + EXCERPT_LENGTH).split(/[\r\n]/)[0] ?? '';
 }

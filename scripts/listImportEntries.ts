@@ -8,7 +8,7 @@ import { getEpochMs, toInstant } from '../src/domain/dates/timestamp';
 import { getTimeZone } from '../src/domain/dates/timeZone';
 import { roundHalfUp } from '../src/domain/numbers';
 
-export interface ImportPreview {
+export interface ImportListing {
   entries: object[];
   skippedRows: SkippedRow[];
 }
@@ -54,7 +54,7 @@ function formatEntry({ measuredAt, timeKind, values, note }: ImportEntry): objec
 }
 
 /** Throws where the app would refuse or ask, except that a weight with no unit is in kilograms. */
-export async function createImportPreview(bytes: Uint8Array): Promise<ImportPreview> {
+export async function listImportEntries(bytes: Uint8Array): Promise<ImportListing> {
   const tables = await readCsvFile(bytes, null, ignoreProgress).catch((error: unknown) => {
     throw error instanceof CsvRefusalError ? new Error(REFUSAL_MESSAGES[error.reason]) : error;
   });
