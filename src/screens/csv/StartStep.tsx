@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListCard } from '../../components/common/ListCard';
@@ -9,7 +10,6 @@ import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { StackHeader } from '../../components/common/StackHeader';
-import { Badge } from '../../components/common/Badge';
 import { getLocalDate, getEpochMs, toTimestamp } from '../../domain/dates/timestamp';
 import type { ImportRecord } from '../../domain/diary';
 import { METRICS } from '../../domain/readings/types';
