@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
   'internmap',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
+/** The presets transform .js and .ts files only, and d3 resolves to .mjs files. */
+const ES_MODULE_TRANSFORM = { '\\.mjs$': 'babel-jest' };
 
 /** Tests that need no React Native runtime. */
 const NODE_TEST_PATTERNS = [
@@ -30,6 +32,7 @@ function createPhoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/setupPhone.ts'],
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
+    transform: ES_MODULE_TRANSFORM,
     transformIgnorePatterns,
   };
 }
@@ -43,6 +46,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: NODE_TEST_PATTERNS,
+      transform: { '\\.[jt]sx?$': 'babel-jest', ...ES_MODULE_TRANSFORM },
       transformIgnorePatterns,
     },
     createPhoneProject('ios'),

@@ -31,6 +31,8 @@ const DATE_LOCALES: Record<Language, Locale> = { en: enUS, ru, uz, tr, de, fr, e
 
 const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
+const SIGNS = ['−', '', '+'];
+
 export type DateStyle = keyof typeof en.format.datePatterns;
 
 /** Turns values into text in the user's language, units and clock style. */
@@ -42,6 +44,8 @@ export interface Formatter {
   uses24HourClock: boolean;
   /** Rounds half up and uses no digit grouping, so parseDecimal can read the result. */
   formatNumber: (value: number, fractionDigits?: number) => string;
+  /** `+1.2`, `−0.4` or `0.0`. */
+  formatSignedNumber: (value: number, fractionDigits?: number) => string;
   formatPercent: (wholePercent: number) => string;
   formatTime: (time: LocalTime) => string;
   formatDate: (date: LocalDate, style: DateStyle) => string;
@@ -137,6 +141,8 @@ export function createFormatter(
     glucoseUnit,
     uses24HourClock,
     formatNumber,
+    formatSignedNumber: (value, fractionDigits) =>
+      (SIGNS[Math.sign(value) + 1] ?? '') + formatNumber(Math.abs(value), fractionDigits),
     formatPercent: (wholePercent) => t('format.percent', { value: wholePercent }),
     formatTime,
     formatDate,

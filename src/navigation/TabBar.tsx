@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     gap: 2,
-    minWidth: '18%',
+    minWidth: '22%',
     paddingBottom: SPACING.xs,
     paddingTop: SPACING.sm,
   },

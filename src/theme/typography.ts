@@ -49,12 +49,14 @@ export const TEXT_VARIANTS = {
   bodyStrong: { fontRole: 'strong', fontSize: 16, lineHeight: 22, maxScale: 2 },
   caption: { fontRole: 'regular', fontSize: 14, lineHeight: 19, maxScale: 2 },
   captionStrong: { fontRole: 'strong', fontSize: 14, lineHeight: 19, maxScale: 2 },
+  footnote: { fontRole: 'regular', fontSize: 13, lineHeight: 17, maxScale: 2 },
   tabLabel: { fontRole: 'strong', fontSize: 12, lineHeight: 16, maxScale: 1.2 },
   axis: { fontRole: 'axis', fontSize: 12, lineHeight: 16, maxScale: 1.3 },
   figureLive: { fontRole: 'figure', fontSize: 76, lineHeight: 88, maxScale: 1 },
   figureMain: { fontRole: 'figure', fontSize: 42, lineHeight: 52, maxScale: 1.3 },
   figureCard: { fontRole: 'figure', fontSize: 32, lineHeight: 40, maxScale: 1.5 },
   figureRow: { fontRole: 'figure', fontSize: 21, lineHeight: 27, maxScale: 1.8 },
+  figureSmall: { fontRole: 'figure', fontSize: 18, lineHeight: 24, maxScale: 1.8 },
 } as const satisfies Record<string, TextVariantStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

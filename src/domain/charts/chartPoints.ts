@@ -1,8 +1,9 @@
 import { MS_PER_DAY, toWallClockMs } from '../dates/localDate';
 import { getDateRange } from '../dates/period';
 import type { DateRange, Period } from '../dates/period';
-import { getLocalDate, getWallClockMs } from '../dates/timestamp';
+import { getWallClockMs } from '../dates/timestamp';
 import type { Timestamp } from '../dates/timestamp';
+import { groupByDate } from '../readings/queries';
 import { calculateStatistics } from '../readings/statistics';
 import type { Statistics } from '../readings/statistics';
 import type { Metric, ReadingByMetric } from '../readings/types';
@@ -22,6 +23,8 @@ export interface ChartPoint extends Statistics {
 export interface ChartData {
   /** In wall-clock order. */
   points: ChartPoint[];
+  /** From the first reading to the last; null when there are none. */
+  dates: DateRange | null;
   /** What one point averages; null when each point is a reading. */
   bucketPeriod: (typeof BUCKET_PERIODS)[number] | null;
 }
@@ -51,19 +54,6 @@ function mergeBuckets<TReading>(
   return merged;
 }
 
-function groupByDate<TReading extends ReadingByMetric[Metric]>(
-  readings: readonly TReading[],
-): Bucket<TReading>[] {
-  const bucketByDate = new Map<string, Bucket<TReading>>();
-  for (const reading of readings) {
-    const date = getLocalDate(reading.measuredAt);
-    const bucket = bucketByDate.get(date);
-    if (bucket) bucket.readings.push(reading);
-    else bucketByDate.set(date, { dates: { startDate: date, endDate: date }, readings: [reading] });
-  }
-  return [...bucketByDate.keys()].sort().flatMap((date) => bucketByDate.get(date) ?? []);
-}
-
 function createPoint<TMetric extends Metric>(
   metric: TMetric,
   { dates, readings }: Bucket<ReadingByMetric[TMetric]>,
@@ -81,23 +71,32 @@ export function createChartData<TMetric extends Metric>(
   metric: TMetric,
   readings: readonly ReadingByMetric[TMetric][],
 ): ChartData {
-  const days = groupByDate(readings);
+  const days = groupByDate(readings).map((day) => ({
+    dates: { startDate: day.date, endDate: day.date },
+    readings: day.readings,
+  }));
+  const firstDay = days[0];
+  const lastDay = days.at(-1);
+  const dates =
+    firstDay && lastDay
+      ? { startDate: firstDay.dates.startDate, endDate: lastDay.dates.endDate }
+      : null;
   if (readings.length <= MAX_CHART_POINT_COUNT) {
     const points = days
       .flatMap((day) => day.readings.map((reading) => ({ dates: day.dates, readings: [reading] })))
       .flatMap((bucket) => createPoint(metric, bucket))
       .sort((first, second) => first.wallClockMs - second.wallClockMs);
-    return { points, bucketPeriod: null };
+    return { points, dates, bucketPeriod: null };
   }
 
   let bucketPeriod: (typeof BUCKET_PERIODS)[number] = 'day';
   let buckets = days;
   for (const period of BUCKET_PERIODS.slice(1)) {
     if (buckets.length <= MAX_CHART_POINT_COUNT) break;
-    // No number of days above this can fit in the maximum number of weeks.
+    // This many days cannot fit into the maximum number of weeks.
     if (period === 'week' && days.length > 7 * MAX_CHART_POINT_COUNT) continue;
     bucketPeriod = period;
     buckets = mergeBuckets(days, period);
   }
-  return { points: buckets.flatMap((bucket) => createPoint(metric, bucket)), bucketPeriod };
+  return { points: buckets.flatMap((bucket) => createPoint(metric, bucket)), dates, bucketPeriod };
 }

@@ -1,4 +1,6 @@
+import type { LocalDate } from '../dates/localDate';
 import type { DateRange } from '../dates/period';
+import { getLocalDate } from '../dates/timestamp';
 import type { ReadingPartitions } from '../diary';
 import { getRecordsInRange, listPartitionKeys, sortRecords } from '../partitions';
 import type { Partitions } from '../partitions';
@@ -30,4 +32,20 @@ export function getLatestReadings<TReading extends ReadingBase>(
     hasEnough = candidates.length >= maxCount;
   }
   return sortRecords<TReading>(candidates, READING_SCHEME).slice(-maxCount);
+}
+
+/** Groups by wall-clock date, oldest date first, keeping the order within each date. */
+export function groupByDate<TReading extends ReadingBase>(
+  readings: readonly TReading[],
+): { date: LocalDate; readings: TReading[] }[] {
+  const readingsByDate = new Map<LocalDate, TReading[]>();
+  for (const reading of readings) {
+    const date = getLocalDate(reading.measuredAt);
+    const group = readingsByDate.get(date);
+    if (group) group.push(reading);
+    else readingsByDate.set(date, [reading]);
+  }
+  return [...readingsByDate.keys()]
+    .sort()
+    .map((date) => ({ date, readings: readingsByDate.get(date) ?? [] }));
 }

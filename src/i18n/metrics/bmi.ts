@@ -22,13 +22,16 @@ function toDisplayWeight(weightKg: number, { unitSystem }: Formatter): number {
   return roundHalfUp(unitSystem === 'metric' ? weightKg : convertToPounds(weightKg), 1);
 }
 
-function appendWeightUnit(weight: number, { t, formatNumber, unitSystem }: Formatter): string {
-  return `${formatNumber(weight, 1)}\u00A0${t(unitSystem === 'metric' ? 'readings.unit.kg' : 'readings.unit.lb')}`;
+function appendWeightUnit(text: string, { t, unitSystem }: Formatter): string {
+  return `${text}\u00A0${t(unitSystem === 'metric' ? 'readings.unit.kg' : 'readings.unit.lb')}`;
 }
 
 /** `81.6 kg` or `180.0 lb`. */
 export function formatWeight(weightKg: number, formatter: Formatter): string {
-  return appendWeightUnit(toDisplayWeight(weightKg, formatter), formatter);
+  return appendWeightUnit(
+    formatter.formatNumber(toDisplayWeight(weightKg, formatter), 1),
+    formatter,
+  );
 }
 
 /** `178 cm` or `5 ft 10 in`. */
@@ -45,8 +48,7 @@ export function formatHeight(heightCm: number, { t, formatNumber, unitSystem }: 
 function formatWeightChange(first: BMIEntry, last: BMIEntry, formatter: Formatter): string {
   const change =
     toDisplayWeight(last.weightKg, formatter) - toDisplayWeight(first.weightKg, formatter);
-  const sign = ['−', '', '+'][Math.sign(change) + 1] ?? '';
-  return sign + appendWeightUnit(Math.abs(change), formatter);
+  return appendWeightUnit(formatter.formatSignedNumber(change, 1), formatter);
 }
 
 export const defineBmi: MetricDefinitionFactory<BMIEntry> = (formatter) => {
