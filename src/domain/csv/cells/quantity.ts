@@ -23,7 +23,7 @@ export const POUNDS_PER_STONE = 14;
 const MAX_CELL_LENGTH = 60;
 
 const NUMBER = '(\\d+(?:[.,]\\d+)?)';
-const QUANTITY_PATTERN = /^'?\+?([\d.,]+)(?:e([+-]?\d+))? *(\D*)$/;
+const QUANTITY_PATTERN = /^'?\+?([\d.,]+)(?:e([+-]?\d{1,2}))? *(\D*)$/;
 const STONES_PATTERN = new RegExp(`^(\\d+) *(?:st|stones?) *${NUMBER} *(?:lbs?)?$`);
 const SEPARATOR = ' *(?:[/\\\\x–-]|over|на|zu|sur|su|por) *';
 const PRESSURE_PATTERN = new RegExp(
