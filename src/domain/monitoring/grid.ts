@@ -54,3 +54,7 @@ export function getPlanGrid(plan: MonitoringPlan, partitions: Partitions<BPReadi
 export function listCells(grid: readonly GridDay[]): GridCell[] {
   return grid.flatMap((day) => [day.morning, day.evening]);
 }
+
+export function findCell(grid: readonly GridDay[], key: SessionKey): GridCell | undefined {
+  return grid.find(({ date }) => date === key.date)?.[key.dayPart];
+}

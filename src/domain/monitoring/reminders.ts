@@ -1,13 +1,12 @@
 import type { LocalDate, LocalTime } from '../dates/localDate';
-import { resolveEpochMs, toTimestamp } from '../dates/timestamp';
+import { resolveEpochMs } from '../dates/timestamp';
 import type { DayPart } from '../dates/timestamp';
 import type { ZonedTime } from '../dates/timeZone';
 import type { Partitions } from '../partitions';
 import type { BPReading } from '../readings/types';
 
-import { getPlanGrid } from './grid';
 import { getReminderTime } from './plan';
-import { listRemainingCells } from './progress';
+import { findActivePlan } from './queries';
 import type { MonitoringPlan } from './types';
 
 export interface MeasurementReminder {
@@ -23,18 +22,15 @@ export function listMeasurementReminders(
   partitions: Partitions<BPReading>,
   now: ZonedTime,
 ): MeasurementReminder[] {
-  return plans
-    .flatMap((plan) =>
-      listRemainingCells(
-        getPlanGrid(plan, partitions),
-        plan.stoppedOn !== null,
-        toTimestamp(now),
-      ).map(({ date, dayPart }) => ({
-        planId: plan.id,
-        date,
-        dayPart,
-        time: getReminderTime(plan, dayPart),
-      })),
-    )
+  const activePlan = findActivePlan(plans, partitions, now);
+  if (!activePlan) return [];
+  const { plan, remainingCells } = activePlan;
+  return remainingCells
+    .map(({ date, dayPart }) => ({
+      planId: plan.id,
+      date,
+      dayPart,
+      time: getReminderTime(plan, dayPart),
+    }))
     .filter(({ date, time }) => resolveEpochMs(date, time, now.timeZone) > now.epochMs);
 }

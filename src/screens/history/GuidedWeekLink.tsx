@@ -1,3 +1,12 @@
-export function GuidedWeekLink(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { ListCard } from '../../components/common/ListCard';
+import { GuidedWeekRow } from '../../components/monitoring/GuidedWeekRow';
+
+export function GuidedWeekLink(): ReactElement {
+  return (
+    <ListCard>
+      <GuidedWeekRow />
+    </ListCard>
+  );
 }

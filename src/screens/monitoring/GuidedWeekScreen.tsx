@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { ScreenBackground } from '../../components/common/ScreenBackground';
+import { useActivePlan } from '../../components/monitoring/useActivePlan';
+
+import { ActiveWeek } from './ActiveWeek';
+import { WeekSetup } from './WeekSetup';
 
 export function GuidedWeekScreen(): ReactElement {
-  return <ScreenBackground />;
+  const activePlan = useActivePlan();
+  return activePlan ? <ActiveWeek activePlan={activePlan} /> : <WeekSetup />;
 }
