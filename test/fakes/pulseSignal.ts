@@ -92,19 +92,26 @@ export function createPulseSignal(options: Partial<PulseSignalOptions> = {}): Pu
   const getRedNoise = createNoiseSource(settings.noiseColor, random);
   const getGreenNoise = createNoiseSource(settings.noiseColor, random);
   let nominalTimestampMs = settings.startTimestampMs;
-  let beatOnsetsMs: number[] = [];
+  let beats: { onsetMs: number; height: number }[] = [];
+  let intervalRatio = 1;
   let nextOnsetMs: number | null = null;
 
   function getBloodVolume(timestampMs: number): number {
     const meanIntervalMs = 60_000 / settings.bpm;
     nextOnsetMs ??= timestampMs - random.getUniform(1, 2) * meanIntervalMs;
     while (nextOnsetMs <= timestampMs) {
-      beatOnsetsMs = [...beatOnsetsMs.slice(-OVERLAPPING_BEAT_COUNT), nextOnsetMs];
-      nextOnsetMs += meanIntervalMs * (1 + settings.rhythmIrregularity * random.getUniform(-1, 1));
+      // The heart fills for longer in a longer interval, so the next beat is higher.
+      beats = [
+        ...beats.slice(-OVERLAPPING_BEAT_COUNT),
+        { onsetMs: nextOnsetMs, height: intervalRatio },
+      ];
+      intervalRatio = 1 + settings.rhythmIrregularity * random.getUniform(-1, 1);
+      nextOnsetMs += meanIntervalMs * intervalRatio;
     }
     const breath = BREATH_RATIO * Math.sin((2 * Math.PI * timestampMs) / BREATH_PERIOD_MS);
-    return beatOnsetsMs.reduce(
-      (sum, onsetMs) => sum + calculateBeatShape(timestampMs - onsetMs, settings),
+    return beats.reduce(
+      (sum, { onsetMs, height }) =>
+        sum + height * calculateBeatShape(timestampMs - onsetMs, settings),
       breath,
     );
   }

@@ -1,34 +1,73 @@
-import { mean, median, pairs } from 'd3-array';
-
 import { isWithinRange, roundHalfUp } from '../numbers';
 
-import type { FrameSample, PulseEstimate } from './types';
+import { SAMPLE_RATE_HZ } from './filters';
+import { SATURATED_LEVEL } from './fingerContact';
+import type { PulseWave } from './pulseWave';
+import { extractPulseWave } from './pulseWave';
+import { classifyQuality } from './quality';
+import { resampleChannel, UNCLIPPED_LEVELS } from './resample';
+import { findRhythm, RATE_WINDOW_MS } from './rhythm';
+import { calculateMedian } from './series';
+import type { Channel, FrameSample, PulseEstimate } from './types';
 
-const RATE_WINDOW_MS = 10_000;
+/** A whole check with a pause. Older frames are ignored, which bounds time and memory. */
+export const MAX_HISTORY_MS = 30_000;
 const ACCEPTED_BPM = { min: 40, max: 200 };
-const MIN_INTERVAL_COUNT = 3;
-const MAX_INTERVAL_SPREAD = 0.1;
+const MIN_RATE_INTERVAL_COUNT = 2;
+const MIN_RATE_COVERAGE = 0.3;
 
-/** Red minus its moving average, inverted so that beats point up. */
-export function extractPulseWave(frames: readonly FrameSample[]): number[] {
-  const getAverage = (index: number, radius: number): number =>
-    mean(frames.slice(Math.max(0, index - radius), index + radius + 1), ({ red }) => red) ?? 0;
-  return frames.map((_, index) => getAverage(index, 15) - getAverage(index, 2));
+export interface PulseAnalysis {
+  estimate: PulseEstimate | null;
+  /** The wave of the channel that was tried first. */
+  primaryWave: PulseWave;
 }
 
+export function getRecentFrames(frames: readonly FrameSample[], durationMs: number): FrameSample[] {
+  const startMs = (frames.at(-1)?.timestampMs ?? 0) - durationMs;
+  return frames.filter(({ timestampMs }) => timestampMs >= startMs);
+}
+
+/** Red, unless it is saturated and green is not black. */
+export function selectPrimaryChannel(frames: readonly FrameSample[]): Channel {
+  if (calculateMedian(frames.map(({ red }) => red)) <= SATURATED_LEVEL) return 'red';
+  return calculateMedian(frames.map(({ green }) => green)) > UNCLIPPED_LEVELS.min ? 'green' : 'red';
+}
+
+/** BPM = 60 / median interval of the rate window. The result may lie outside ACCEPTED_BPM. */
+function estimateFromWave(wave: PulseWave): PulseEstimate | null {
+  const rhythm = findRhythm(wave);
+  if (!rhythm) return null;
+  const lengths = rhythm.rateIntervals.map(({ length }) => length);
+  if (lengths.length < MIN_RATE_INTERVAL_COUNT || rhythm.coverage < MIN_RATE_COVERAGE) return null;
+  const medianLength = calculateMedian(lengths);
+  return {
+    bpm: roundHalfUp((60 * SAMPLE_RATE_HZ) / medianLength),
+    quality: classifyQuality(rhythm, medianLength),
+  };
+}
+
+function isReliable(estimate: PulseEstimate | null): boolean {
+  return estimate !== null && estimate.quality !== 'poor';
+}
+
+/** `frames` are in time order and span at most MAX_HISTORY_MS. */
+export function analyzeFrames(frames: readonly FrameSample[]): PulseAnalysis {
+  const primaryChannel = selectPrimaryChannel(getRecentFrames(frames, RATE_WINDOW_MS));
+  const primaryWave = extractPulseWave(resampleChannel(frames, primaryChannel));
+  let estimate = estimateFromWave(primaryWave);
+  if (!isReliable(estimate)) {
+    const fallbackChannel = primaryChannel === 'red' ? 'green' : 'red';
+    const fallback = estimateFromWave(extractPulseWave(resampleChannel(frames, fallbackChannel)));
+    if (!estimate || isReliable(fallback)) estimate = fallback;
+  }
+  const isAccepted = estimate !== null && isWithinRange(estimate.bpm, ACCEPTED_BPM);
+  return { estimate: isAccepted ? estimate : null, primaryWave };
+}
+
+/**
+ * The pulse over the last 10 s of `frames`, which are in time order; earlier frames add evidence
+ * that there is a pulse. Returns null without one, or with one outside 40 to 200 BPM.
+ */
 export function estimateBpm(frames: readonly FrameSample[]): PulseEstimate | null {
-  const endMs = frames.at(-1)?.timestampMs ?? 0;
-  const recentFrames = frames.filter(({ timestampMs }) => timestampMs >= endMs - RATE_WINDOW_MS);
-  const wave = extractPulseWave(recentFrames);
-  const threshold = Math.max(...wave) / 2;
-  const beatFrames = recentFrames.filter(
-    (_, index) => (wave[index] ?? 0) > threshold && (wave[index - 1] ?? Infinity) <= threshold,
-  );
-  const intervalsMs = pairs(beatFrames, (first, second) => second.timestampMs - first.timestampMs);
-  if (intervalsMs.length < MIN_INTERVAL_COUNT) return null;
-  const medianMs = median(intervalsMs) ?? 0;
-  const spread = median(intervalsMs, (intervalMs) => Math.abs(intervalMs / medianMs - 1)) ?? 0;
-  const bpm = roundHalfUp(60_000 / medianMs);
-  if (!isWithinRange(bpm, ACCEPTED_BPM)) return null;
-  return { bpm, quality: spread > MAX_INTERVAL_SPREAD ? 'poor' : 'good' };
+  return analyzeFrames(getRecentFrames(frames, MAX_HISTORY_MS)).estimate;
 }

@@ -1,13 +1,15 @@
-import { estimateBpm, extractPulseWave } from './estimateBpm';
 import { classifyFingerContact, getExposureDirection } from './fingerContact';
+import { createMeasurement } from './measurement';
 import type { FrameSample, PulseCheckStatus } from './types';
 
+export { WAVEFORM_POINT_COUNT } from './waveform';
+
 export const CHECK_DURATION_MS = 25_000;
-export const WAVEFORM_POINT_COUNT = 150;
+/** A longer time without a finger, or without frames, resets the check. */
 const MAX_PAUSE_MS = 3000;
-const UPDATE_INTERVAL_MS = 1000;
 
 export interface PulseCheck {
+  /** Ignores a frame that is not finite, is out of order, or arrives after the check finished. */
   addFrame: (frame: FrameSample) => void;
   getStatus: () => PulseCheckStatus;
   /** The last 5 s, evenly sampled, oldest first, from -1 to 1, with beats pointing up. */
@@ -25,42 +27,58 @@ const INITIAL_STATUS: PulseCheckStatus = {
 
 export function createPulseCheck(): PulseCheck {
   let status = INITIAL_STATUS;
-  let frames: FrameSample[] = [];
-  let nextUpdateMs = 0;
+  let measurement = createMeasurement();
+  let lastFrameMs = -Infinity;
+  /** The time of a pause's first frame; while measuring, that of the last frame. */
+  let pauseStartMs = -Infinity;
 
-  function addFrame(frame: FrameSample): void {
-    if (status.phase === 'finished') return;
-    const exposureDirection = getExposureDirection(frame);
-    const contact = classifyFingerContact(frame);
-    const elapsedMs = frame.timestampMs - (frames.at(-1)?.timestampMs ?? -Infinity);
-    if (elapsedMs > MAX_PAUSE_MS) {
-      status = INITIAL_STATUS;
-      frames = [];
-      nextUpdateMs = 0;
-    }
-    if (contact !== 'present') {
-      const phase = frames.length > 0 ? 'paused' : 'waiting';
-      const hint = contact === 'dim' ? 'coverFlash' : 'placeFinger';
-      status = { ...status, phase, hint, exposureDirection };
+  function addAbsentFrame(frame: FrameSample, isDim: boolean): void {
+    if (status.phase === 'measuring') pauseStartMs = frame.timestampMs;
+    status = {
+      ...status,
+      phase: status.phase === 'waiting' ? 'waiting' : 'paused',
+      hint: isDim ? 'coverFlash' : 'placeFinger',
+      exposureDirection: getExposureDirection(frame),
+    };
+  }
+
+  function addPresentFrame(frame: FrameSample): void {
+    pauseStartMs = frame.timestampMs;
+    measurement.addFrame(frame, status.phase === 'measuring');
+    const validDurationMs = Math.min(measurement.getValidDurationMs(), CHECK_DURATION_MS);
+    if (validDurationMs === CHECK_DURATION_MS) {
+      const result = measurement.calculateResult();
+      const bpm = result?.bpm ?? null;
+      status = {
+        phase: 'finished',
+        validDurationMs,
+        bpm,
+        hint: null,
+        exposureDirection: 0,
+        result,
+      };
       return;
     }
-    frames.push(frame);
-    const addedMs = status.phase === 'measuring' ? elapsedMs : 0;
-    const validDurationMs = Math.min(CHECK_DURATION_MS, status.validDurationMs + addedMs);
-    status = { ...status, phase: 'measuring', validDurationMs, hint: null, exposureDirection };
-    if (validDurationMs === CHECK_DURATION_MS) {
-      status = { ...status, phase: 'finished', result: estimateBpm(frames) };
-    } else if (validDurationMs >= nextUpdateMs) {
-      nextUpdateMs += UPDATE_INTERVAL_MS;
-      status = { ...status, bpm: estimateBpm(frames)?.bpm ?? null };
+    const { bpm, hint } = measurement.getRunningEstimate();
+    const exposureDirection = getExposureDirection(frame);
+    status = { phase: 'measuring', validDurationMs, bpm, hint, exposureDirection, result: null };
+  }
+
+  function addFrame(frame: FrameSample): void {
+    const { timestampMs, red, green, blue } = frame;
+    if (status.phase === 'finished' || !Number.isFinite(timestampMs + red + green + blue)) return;
+    // The distance is absolute because a restarted camera may restart its clock too.
+    if (status.phase !== 'waiting' && Math.abs(timestampMs - pauseStartMs) > MAX_PAUSE_MS) {
+      status = INITIAL_STATUS;
+      measurement = createMeasurement();
     }
+    if (status.phase !== 'waiting' && timestampMs <= lastFrameMs) return;
+    lastFrameMs = timestampMs;
+
+    const contact = classifyFingerContact(frame);
+    if (contact === 'present') addPresentFrame(frame);
+    else addAbsentFrame(frame, contact === 'dim');
   }
 
-  function getWaveform(): readonly number[] {
-    const wave = extractPulseWave(frames.slice(-WAVEFORM_POINT_COUNT));
-    const scale = Math.max(Number.EPSILON, ...wave.map(Math.abs));
-    return wave.map((value) => value / scale);
-  }
-
-  return { addFrame, getStatus: () => status, getWaveform };
+  return { addFrame, getStatus: () => status, getWaveform: () => measurement.getWaveform() };
 }

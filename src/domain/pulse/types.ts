@@ -9,6 +9,8 @@ export interface FrameSample {
   blue: number;
 }
 
+export type Channel = 'red' | 'green';
+
 export interface PulseEstimate {
   /** The integer that the app saves. */
   bpm: number;

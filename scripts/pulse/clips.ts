@@ -1,0 +1,51 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { z } from 'zod';
+
+import { CHECK_DURATION_MS } from '../../src/domain/pulse/pulseCheck';
+import type { FrameSample } from '../../src/domain/pulse/types';
+
+export interface Clip {
+  name: string;
+  frames: FrameSample[];
+  /** The rate over seconds 15 to 25; null for a clip that must yield no result. */
+  referenceBpm: number | null;
+}
+
+const clipFileSchema = z.object({
+  referenceBpmLast10s: z.number().nullish(),
+  frames: z.array(z.tuple([z.number(), z.number(), z.number(), z.number()])),
+});
+
+function readClip(directory: string, name: string): Clip {
+  const path = join(directory, name);
+  try {
+    const file = clipFileSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
+    return {
+      name,
+      frames: file.frames.map(([timestampMs, red, green, blue]) => ({
+        timestampMs,
+        red,
+        green,
+        blue,
+      })),
+      referenceBpm: file.referenceBpmLast10s ?? null,
+    };
+  } catch (error) {
+    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    throw new Error(`Invalid clip at path=${path}: ${reason}`, { cause: error });
+  }
+}
+
+export function readClips(directory: string): Clip[] {
+  const names = readdirSync(directory).filter((name) => name.endsWith('.json'));
+  if (names.length === 0) throw new Error(`No .json clips in directory=${directory}`);
+  return names.sort().map((name) => readClip(directory, name));
+}
+
+/** The frames that an uninterrupted check would receive. */
+export function getCheckFrames({ frames }: Clip): FrameSample[] {
+  const endMs = (frames[0]?.timestampMs ?? 0) + CHECK_DURATION_MS;
+  return frames.filter(({ timestampMs }) => timestampMs <= endMs);
+}
