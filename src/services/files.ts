@@ -2,6 +2,7 @@ export interface PickedFile {
   name: string;
   /** Known before reading, so that an oversized file is refused without loading it. */
   byteCount: number;
+  /** Succeeds once: reading deletes the app's copy of the file. */
   readBytes: () => Promise<Uint8Array>;
 }
 

@@ -15,10 +15,15 @@ export function createFakeFiles(): FakeFiles {
     failsSharing: false,
     setNextPickedFile(name, content, byteCount) {
       const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+      let isDeleted = false;
       nextPickedFile = {
         name,
         byteCount: byteCount ?? bytes.length,
-        readBytes: () => Promise.resolve(bytes),
+        readBytes() {
+          if (isDeleted) return Promise.reject(new Error(`The copy of name=${name} was deleted`));
+          isDeleted = true;
+          return Promise.resolve(bytes);
+        },
       };
     },
     pickFile() {

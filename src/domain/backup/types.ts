@@ -4,8 +4,8 @@ import type { DoseLog } from '../doses/types';
 import type { ReadingLists } from '../readings/types';
 import type { Settings } from '../settings';
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-export const MAX_BACKUP_BYTES = 100 * BYTES_PER_MEGABYTE;
+export const MAX_BACKUP_MEGABYTES = 100;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 /** The settings that belong to the user rather than to one installation. */
 export type BackupSettings = Omit<Settings, 'anonymousId' | 'disclaimerAccepted' | 'updatedAt'>;

@@ -22,13 +22,21 @@ export function prepareExportFile(name: string): File {
   return file;
 }
 
+async function readAndDelete(file: File): Promise<Uint8Array> {
+  try {
+    return await file.bytes();
+  } finally {
+    if (file.exists) file.delete();
+  }
+}
+
 async function pickFile(): Promise<PickedFile | null> {
   // Providers label CSV and JSON files with many MIME types, so no type is filtered out.
   const result = await getDocumentAsync({ copyToCacheDirectory: true });
   const asset = result.assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
-  return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+  return { name: asset.name, byteCount: file.size, readBytes: () => readAndDelete(file) };
 }
 
 async function shareTextFile({ name, mimeType, chunks }: TextFile): Promise<void> {
@@ -38,14 +46,22 @@ async function shareTextFile({ name, mimeType, chunks }: TextFile): Promise<void
   await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
 }
 
-function deleteCachedFiles(): Promise<void> {
-  for (const name of CACHE_DIRECTORY_NAMES) {
+/** The library throws synchronously; the executor turns that into a rejection. */
+function deleteCacheDirectory(name: string): Promise<void> {
+  return new Promise((resolve) => {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();
-  }
-  return Promise.resolve();
+    resolve();
+  });
+}
+
+async function deleteCachedFiles(): Promise<void> {
+  await Promise.all(CACHE_DIRECTORY_NAMES.map(deleteCacheDirectory));
 }
 
 export function createDeviceFiles(): Files {
+  // On Android the receiving app may read a shared file after shareAsync resolves, so exports are
+  // removed at the next launch, along with picked copies that were refused unread.
+  deleteCachedFiles().catch(() => undefined);
   return { pickFile, shareTextFile, deleteCachedFiles };
 }

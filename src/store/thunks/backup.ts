@@ -1,6 +1,6 @@
 import { mergeBackup } from '../../domain/backup/mergeBackup';
 import { parseBackup } from '../../domain/backup/parseBackup';
-import { serializeBackup } from '../../domain/backup/serializeBackup';
+import { FORMAT_NAME, serializeBackup } from '../../domain/backup/serializeBackup';
 import { assertBackupSize } from '../../domain/backup/types';
 import type { Backup, BackupFormat } from '../../domain/backup/types';
 import { ignoreProgress, scaleProgress } from '../../domain/csv/progress';
@@ -19,7 +19,7 @@ import { requestReminderPermission } from './reminderPermission';
 import { synchronizeDoses } from './synchronizeDoses';
 
 /** The remainder stands for the write, which reports no progress. */
-const MERGE_PROGRESS_SHARE = 0.7;
+const MERGE_PROGRESS_SHARE = 0.9;
 
 const BACKUP_FORMAT: BackupFormat = {
   version: CURRENT_FORMAT.version,
@@ -36,7 +36,7 @@ export function createBackup(onProgress = ignoreProgress): AppThunk<Promise<Inst
     const createdAt = toInstant(now.epochMs);
     const header = { version: BACKUP_FORMAT.version, createdAt };
     await files.shareTextFile({
-      name: `pulse-diary-backup-${getToday(now)}.json`,
+      name: `${FORMAT_NAME}-${getToday(now)}.json`,
       mimeType: 'application/json',
       chunks: await serializeBackup(getState().diary, header, onProgress),
     });
@@ -69,7 +69,6 @@ export function restoreBackup(backup: Backup, onProgress = ignoreProgress): AppT
       await writer.write(merged);
       dispatch(diaryReplaced(merged));
     });
-    await onProgress(1);
     await dispatch(synchronizeDoses());
 
     const { medications, monitoringPlans, bloodPressure } = getState().diary;

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/common/Button';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ListCard } from '../../components/common/ListCard';
+import { ListRow } from '../../components/common/ListRow';
+import { ProgressState } from '../../components/common/ProgressState';
+import { Screen } from '../../components/common/Screen';
+import { StackHeader } from '../../components/common/StackHeader';
+import { DamagedRowsNotice } from '../../components/readings/DamagedRowsNotice';
+import { BackupRefusalError, MAX_BACKUP_MEGABYTES } from '../../domain/backup/types';
+import type { Instant } from '../../domain/dates/timestamp';
+import { hideFlashMessage, showFlashMessage } from '../../hooks/flashMessage';
+import { useSave } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { useAppDispatch } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { confirmBackup, createBackup } from '../../store/thunks/backup';
+import { useTaskProgress } from '../csv/useTaskProgress';
+
+import { useLastBackupText } from './useLastBackupText';
+
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { system } = useServices();
+  const lastBackupText = useLastBackupText();
+  const { progress, runTask } = useTaskProgress();
+  /** The createdAt of a file that went to the share sheet, until the user says what became of it. */
+  const [unconfirmedAt, setUnconfirmedAt] = useState<Instant>();
+
+  const { save: shareBackup, isSaving: isSharing } = useSave(async () => {
+    hideFlashMessage();
+    try {
+      setUnconfirmedAt(await runTask((onProgress) => dispatch(createBackup(onProgress))));
+    } catch (error) {
+      const text =
+        error instanceof BackupRefusalError
+          ? t('backup.diaryTooLarge', { megabytes: MAX_BACKUP_MEGABYTES })
+          : t('backup.createFailed');
+      showFlashMessage({ text, isError: true });
+    }
+  });
+
+  const { save: confirmSaved } = useSave(async (createdAt: Instant) => {
+    setUnconfirmedAt(undefined);
+    await dispatch(confirmBackup(createdAt));
+    system.playHaptic('success');
+    showFlashMessage({ text: t('backup.saved') });
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  const header = <StackHeader title={t('backup.backUp')} />;
+  if (progress !== null) {
+    return (
+      <Screen header={header}>
+        <ProgressState title={t('backup.creating')} progress={progress} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button label={t('backup.create')} icon="share" isLoading={isSharing} onPress={shareBackup} />
+      }
+    >
+      <DamagedRowsNotice />
+      <EmptyState icon="archive" title={t('backup.introTitle')} message={t('backup.introMessage')} />
+      <ListCard>
+        <ListRow icon="time" title={lastBackupText} />
+        <ListRow icon="cloud" title={t('backup.whereTitle')} caption={t('backup.whereCaption')} />
+        <ListRow
+          icon="lock-open"
+          title={t('backup.privateTitle')}
+          caption={t('backup.privateCaption')}
+        />
+      </ListCard>
+      {unconfirmedAt && (
+        <ConfirmDialog
+          title={t('backup.confirmTitle')}
+          message={t('backup.confirmMessage')}
+          confirmLabel={t('backup.confirmSaved')}
+          cancelLabel={t('backup.confirmNotSaved')}
+          onConfirm={() => confirmSaved(unconfirmedAt)}
+          onCancel={() => setUnconfirmedAt(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
