@@ -92,7 +92,13 @@ export async function mergeBackup(
     readings: readonly TReading[],
   ): Promise<Partitions<TReading>> {
     const listener = getCollectionProgress(backup, metric, onProgress);
-    return mergePartitions<TReading>(partitions, readings, READING_SCHEME, isUpdatedLater, listener);
+    return mergePartitions<TReading>(
+      partitions,
+      readings,
+      READING_SCHEME,
+      isUpdatedLater,
+      listener,
+    );
   }
 
   const merged: Diary = {

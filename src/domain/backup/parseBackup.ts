@@ -33,17 +33,19 @@ const CONTENTS = z.object({ createdAt: INSTANT, diary: z.looseObject({}) });
 
 /** The records are validated afterwards, in chunks. */
 const RECORDS = z.custom<unknown[]>(Array.isArray);
-const PARTITIONS = z.record(z.string(), RECORDS).transform((months) => Object.values(months).flat());
+const PARTITIONS = z
+  .record(z.string(), RECORDS)
+  .transform((months) => Object.values(months).flat());
 const COLLECTIONS = z.object({
-    bloodPressure: PARTITIONS,
-    pulse: PARTITIONS,
-    glucose: PARTITIONS,
-    bmi: PARTITIONS,
-    doses: PARTITIONS,
-    medications: RECORDS,
-    medicationChanges: RECORDS,
-    monitoringPlans: RECORDS,
-    imports: RECORDS,
+  bloodPressure: PARTITIONS,
+  pulse: PARTITIONS,
+  glucose: PARTITIONS,
+  bmi: PARTITIONS,
+  doses: PARTITIONS,
+  medications: RECORDS,
+  medicationChanges: RECORDS,
+  monitoringPlans: RECORDS,
+  imports: RECORDS,
 });
 
 function parseValue<TValue>(schema: z.ZodType<TValue>, value: unknown): TValue {
@@ -53,7 +55,8 @@ function parseValue<TValue>(schema: z.ZodType<TValue>, value: unknown): TValue {
 }
 
 function parseJson(fileBytes: Uint8Array): unknown {
-  const hasByteOrderMark = String.fromCharCode(...fileBytes.subarray(0, 3)) === UTF8_BYTE_ORDER_MARK;
+  const hasByteOrderMark =
+    String.fromCharCode(...fileBytes.subarray(0, 3)) === UTF8_BYTE_ORDER_MARK;
   const bytes = fileBytes.subarray(hasByteOrderMark ? UTF8_BYTE_ORDER_MARK.length : 0);
   const head = String.fromCharCode(...bytes.subarray(0, HEAD_BYTE_COUNT)).replace(/\s/g, '');
   const startsAsBackup = head.startsWith(FILE_PREFIX) || FILE_PREFIX.startsWith(head);

@@ -16,7 +16,9 @@ export interface BackupSummary {
 export function summarizeBackup(backup: Backup): BackupSummary {
   const recordedDoses = backup.doses.filter(({ status }) => status !== 'pending');
   const [startDate, endDate] = extent([
-    ...METRICS.flatMap((metric) => backup[metric].map(({ measuredAt }) => getLocalDate(measuredAt))),
+    ...METRICS.flatMap((metric) =>
+      backup[metric].map(({ measuredAt }) => getLocalDate(measuredAt)),
+    ),
     ...recordedDoses.map(({ localDate }) => localDate),
   ]);
   return {

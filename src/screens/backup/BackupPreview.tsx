@@ -21,7 +21,6 @@ import { useMetricDefinition } from '../../hooks/useMetricDefinition';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { describeDamagedRows, ENTRY_COLLECTIONS } from '../../i18n/damagedRows';
-import { METRIC_COLORS } from '../../theme/colors';
 
 interface CountRowProps {
   title: string;
@@ -38,8 +37,8 @@ function CountRow({ count, ...rowProps }: CountRowProps): ReactElement {
 }
 
 function MetricRow({ metric, count }: { metric: Metric; count: number }): ReactElement {
-  const { name, icon } = useMetricDefinition(metric);
-  return <CountRow title={name} icon={icon} iconColor={METRIC_COLORS[metric]} count={count} />;
+  const { name, icon, color } = useMetricDefinition(metric);
+  return <CountRow title={name} icon={icon} iconColor={color} count={count} />;
 }
 
 function formatNames(medications: readonly Medication[]): string {
@@ -56,15 +55,24 @@ export function BackupPreview({ backup }: { backup: Backup }): ReactElement {
   const { restored, stopped } = mergeMedications(diary, backup);
   const reminded = restored.filter(hasReminders);
   const date = getToday({ epochMs: getEpochMs(backup.createdAt), timeZone });
-  const damageText = describeDamagedRows(backup.damagedRows, ENTRY_COLLECTIONS, ALL_DATES, formatter);
+  const damageText = describeDamagedRows(
+    backup.damagedRows,
+    ENTRY_COLLECTIONS,
+    ALL_DATES,
+    formatter,
+  );
 
   return (
     <>
-      <SectionHeading title={t('backup.previewTitle', { date: formatDate(date, 'dayMonthYear') })} />
+      <SectionHeading
+        title={t('backup.previewTitle', { date: formatDate(date, 'dayMonthYear') })}
+      />
       {range && (
         <Text tone="secondary">{t('backup.previewRange', { range: formatDateRange(range) })}</Text>
       )}
-      {damageText && <Notice tone="warning" title={t('backup.missingTitle')} message={damageText} />}
+      {damageText && (
+        <Notice tone="warning" title={t('backup.missingTitle')} message={damageText} />
+      )}
       <ListCard>
         {METRICS.map((metric) => (
           <MetricRow key={metric} metric={metric} count={backup[metric].length} />

@@ -65,11 +65,20 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
     <Screen
       header={header}
       footer={
-        <Button label={t('backup.create')} icon="share" isLoading={isSharing} onPress={shareBackup} />
+        <Button
+          label={t('backup.create')}
+          icon="share"
+          isLoading={isSharing}
+          onPress={shareBackup}
+        />
       }
     >
       <DamagedRowsNotice />
-      <EmptyState icon="archive" title={t('backup.introTitle')} message={t('backup.introMessage')} />
+      <EmptyState
+        icon="archive"
+        title={t('backup.introTitle')}
+        message={t('backup.introMessage')}
+      />
       <ListCard>
         <ListRow icon="time" title={lastBackupText} />
         <ListRow icon="cloud" title={t('backup.whereTitle')} caption={t('backup.whereCaption')} />

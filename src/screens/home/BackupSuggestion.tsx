@@ -24,7 +24,11 @@ export function BackupSuggestion(): ReactElement | null {
       message={t('backup.suggestionMessage')}
     >
       <Button label={t('common.notNow')} variant="secondary" size="small" onPress={dismiss} />
-      <Button label={t('backup.backUp')} size="small" onPress={() => navigation.navigate('Backup')} />
+      <Button
+        label={t('backup.backUp')}
+        size="small"
+        onPress={() => navigation.navigate('Backup')}
+      />
     </Notice>
   );
 }
