@@ -45,12 +45,12 @@ export function NumberInputGroup<TValues extends FieldValues, TOutput>({
   const { control } = form;
   const names = inputs.map(({ name }) => name);
   const formState = useFormState({ control });
-  const values = useWatch({ control });
+  const texts: readonly string[] = useWatch({ control, name: names });
   const handles = useRef<(NumberInputHandle | null)[]>([]);
 
-  const errorMessages = inputs.map(({ name, formatError }) => {
+  const errorMessages = inputs.map(({ name, formatError }, index) => {
     const error = form.getFieldState(name, formState).error?.message;
-    const isDue = formState.isSubmitted || values[name] !== '';
+    const isDue = formState.isSubmitted || texts[index] !== '';
     return error && isDue ? formatError(error) : undefined;
   });
 
@@ -69,8 +69,7 @@ export function NumberInputGroup<TValues extends FieldValues, TOutput>({
 
     validateInputs();
     // Deleting, or correcting one number of a filled form, leaves the focus where it is.
-    const nextName = names[index + 1];
-    const isNextBlank = nextName !== undefined && values[nextName] === '';
+    const isNextBlank = texts[index + 1] === '';
     const isValid = createIntegerSchema(limits).safeParse(text).success;
     if (isValid && isNextBlank && text.length >= previousText.length) focusNextInput(index);
   }
