@@ -111,8 +111,8 @@ export function createNotificationFormatter(formatter: Formatter): NotificationF
       body: t('medications.notification.checkBody', { time: formatTime(time) }),
     }),
     formatMeasurement: (dayPart) => ({
-      title: t('medications.notification.measurementChannel'),
-      body: dayPart,
+      title: t('monitoring.notification.title'),
+      body: t(`monitoring.notification.${dayPart}`),
     }),
   };
 }

@@ -1,10 +1,11 @@
 import { MS_PER_HOUR } from '../dates/localDate';
-import type { LocalDate, LocalTime } from '../dates/localDate';
+import type { LocalTime } from '../dates/localDate';
 import { resolveEpochMs } from '../dates/timestamp';
 import type { DayPart } from '../dates/timestamp';
 import type { ZonedTime } from '../dates/timeZone';
 import type { DoseDiary } from '../doses/synchronization';
 import type { Medication } from '../doses/types';
+import type { MeasurementReminder } from '../monitoring/reminders';
 
 import type { DoseReminder } from './doseReminders';
 import { findSubjectDoses } from './responses';
@@ -16,13 +17,6 @@ import type { DoseSubject, NotificationRequest, NotificationText } from './types
 const RESERVED_SNOOZE_COUNT = 4;
 /** An inexact Android alarm can fire this late. */
 const MAX_ALARM_DELAY_MS = MS_PER_HOUR;
-
-interface MeasurementReminder {
-  planId: string;
-  date: LocalDate;
-  dayPart: DayPart;
-  time: LocalTime;
-}
 
 export interface NotificationFormatter {
   formatNamedDose: (medications: readonly Medication[], time: LocalTime) => NotificationText;

@@ -1,6 +1,7 @@
 import type { ZonedTime } from '../../domain/dates/timeZone';
 import { reconcileDoses } from '../../domain/doses/synchronization';
 import type { DoseDiary } from '../../domain/doses/synchronization';
+import { listMeasurementReminders } from '../../domain/monitoring/reminders';
 import { listSchedulerOperations } from '../../domain/notifications/operations';
 import type { SchedulerOperation } from '../../domain/notifications/operations';
 import { planNotifications } from '../../domain/notifications/plan';
@@ -74,7 +75,7 @@ function applyNotificationPlan(newSnoozes: readonly Snooze[]): AppThunk {
     const scheduledRequests = await scheduler.listScheduled();
 
     const { diary, reminderStatus } = getState();
-    const { settings } = diary;
+    const { settings, monitoringPlans, bloodPressure } = diary;
     const { requestLimit } = scheduler;
     const now = clock.getNow();
     // Computed again in memory, so that reminders stay correct while storage rejects writes.
@@ -84,7 +85,7 @@ function applyNotificationPlan(newSnoozes: readonly Snooze[]): AppThunk {
       doses: doseDiary.doses,
       scheduledRequests,
       newSnoozes,
-      measurementReminders: [],
+      measurementReminders: listMeasurementReminders(monitoringPlans, bloodPressure, now),
       showsMedicineNames: settings.showsMedicineNames === true,
       requestLimit,
       formatter: createNotificationFormatter(createFormatter(settings, system.getLocale())),
