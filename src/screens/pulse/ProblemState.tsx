@@ -48,6 +48,9 @@ export function ProblemState({ problem }: { problem: MeasureProblem }): ReactEle
               <Text>{t(`pulse.advice.${key}`)}</Text>
             </Row>
           ))}
+          <Text variant="caption" tone="secondary">
+            {t('pulse.rangeNote')}
+          </Text>
         </Card>
       )}
     </EmptyState>

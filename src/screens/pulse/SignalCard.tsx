@@ -11,13 +11,13 @@ import type { LiveCheck, LiveStatus } from './liveCheck';
 import { Waveform } from './Waveform';
 
 const SIGNAL_COLORS = {
-  noFinger: STATUS_COLORS.neutral,
+  waiting: STATUS_COLORS.neutral,
   searching: STATUS_COLORS.elevated,
   found: STATUS_COLORS.normal,
 };
 
 function getSignalState({ phase, bpm }: LiveStatus): keyof typeof SIGNAL_COLORS {
-  if (phase === 'waiting' || phase === 'paused') return 'noFinger';
+  if (phase === 'waiting' || phase === 'paused') return 'waiting';
   return bpm === null ? 'searching' : 'found';
 }
 

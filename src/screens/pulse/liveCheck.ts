@@ -26,14 +26,12 @@ export function createLiveCheck(): LiveCheck {
   const check = createPulseCheck();
   const listeners = new Set<() => void>();
   let status = toLiveStatus(check.getStatus());
-  let waveform: readonly number[] | null = null;
 
   return {
     addFrame(frame) {
       check.addFrame(frame);
       const nextStatus = toLiveStatus(check.getStatus());
       if (!shallowEqual(status, nextStatus)) status = nextStatus;
-      waveform = null;
       listeners.forEach((listener) => listener());
     },
     subscribe(listener) {
@@ -41,6 +39,6 @@ export function createLiveCheck(): LiveCheck {
       return () => listeners.delete(listener);
     },
     getStatus: () => status,
-    getWaveform: () => (waveform ??= check.getWaveform()),
+    getWaveform: check.getWaveform,
   };
 }
