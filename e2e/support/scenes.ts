@@ -27,7 +27,8 @@ export function loadScenes(): Scene[] {
 }
 
 function measureScrollOverflow(): number {
-  const scrollViews = [...document.querySelectorAll('div')].filter(
+  const container = document.querySelector('[aria-modal]') ?? document;
+  const scrollViews = [...container.querySelectorAll('div')].filter(
     (element) =>
       getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden="true"]'),
   );

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { RADII } from '../../theme/layout';
 
 import { SURFACE_STYLE } from './Card';
 import { OptionButton } from './OptionButton';
 import type { Option } from './OptionButton';
+
+const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
 interface SegmentedControlProps<TValue> {
   /** Names the group for screen readers; wrap the control in a Field to show it. */
@@ -22,8 +25,10 @@ export function SegmentedControl<TValue extends string | number | boolean>({
   value,
   onChange,
 }: SegmentedControlProps<TValue>): ReactElement {
+  const { hasLargeText } = useLayout();
+  const columnCount = hasLargeText ? Math.min(options.length, MAX_LARGE_TEXT_COLUMN_COUNT) : options.length;
   // Leaves room for longer labels while keeping short ones close to equal in width.
-  const minWidth = `${Math.floor(80 / options.length)}%` as const;
+  const minWidth = `${Math.floor(80 / columnCount)}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map((option) => (

@@ -10,6 +10,7 @@ import { PeriodSelector } from '../../components/common/PeriodSelector';
 import { ScreenBackground } from '../../components/common/ScreenBackground';
 import { StackHeader } from '../../components/common/StackHeader';
 import { DamagedRowsNotice } from '../../components/readings/DamagedRowsNotice';
+import { ReadingCareNotice } from '../../components/readings/ReadingCareNotice';
 import type { Reading } from '../../domain/readings/types';
 import { usePeriodSelection } from '../../hooks/usePeriodSelection';
 import { useAppSelector } from '../../hooks/useStore';
@@ -27,11 +28,12 @@ export function HistoryScreen({
   navigation,
   route: { params },
 }: ScreenProps<'History'>): ReactElement {
-  const { metric } = params;
+  const { metric, savedReadingId } = params;
   const { t } = useTranslation();
   const selection = usePeriodSelection();
   const history = useAppSelector((state) => selectHistory(state, metric, selection.range));
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const savedReading = savedReadingId && history.readings.find(({ id }) => id === savedReadingId);
 
   // A form returns here with new params; its reading and any care notice are brought into view.
   const showParams = useEffectEvent(({ date }: StackRoutes['History']) => {
@@ -48,6 +50,7 @@ export function HistoryScreen({
 
   const header = (
     <View style={styles.header}>
+      {savedReading ? <ReadingCareNotice metric={metric} reading={savedReading} /> : null}
       <View>
         <PeriodSelector selection={selection} />
         {history.statistics ? (

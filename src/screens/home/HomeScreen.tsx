@@ -42,6 +42,7 @@ export function HomeScreen(): ReactElement {
         title={t(`home.greeting.${getGreeting(getLocalTime(timestamp))}`)}
       />
       <DamagedRowsNotice collections={['medications']} />
+      <GuidedWeekCard placement="top" />
       <MetricCard metric="bloodPressure" size="main" />
       <MetricCard
         metric="pulse"
@@ -61,7 +62,7 @@ export function HomeScreen(): ReactElement {
         <MetricCard metric="bmi" size={hasHalfCards ? 'half' : 'full'} />
       </View>
       <TodayDoses />
-      <GuidedWeekCard />
+      <GuidedWeekCard placement="bottom" />
       <BackupSuggestion />
     </Screen>
   );
