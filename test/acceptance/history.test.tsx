@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -28,9 +29,16 @@ async function openHistory(metricName, contents, services?) {
   return fakes;
 }
 
+/** FlashList recycles cells, so their position and not their tree order is the visible order. */
+function getCellTop(element) {
+  const { position, top } = StyleSheet.flatten(element.props.style) ?? {};
+  return position === 'absolute' ? top : getCellTop(element.parent);
+}
+
 function listRowValues() {
   return screen
     .queryAllByRole('button', { name: /^\d+\/\d+ mmHg/ })
+    .sort((first, second) => getCellTop(first) - getCellTop(second))
     .map((row) => row.props.accessibilityLabel.split(' ')[0]);
 }
 

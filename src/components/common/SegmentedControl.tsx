@@ -26,7 +26,9 @@ export function SegmentedControl<TValue extends string | number | boolean>({
   onChange,
 }: SegmentedControlProps<TValue>): ReactElement {
   const { hasLargeText } = useLayout();
-  const columnCount = hasLargeText ? Math.min(options.length, MAX_LARGE_TEXT_COLUMN_COUNT) : options.length;
+  const columnCount = hasLargeText
+    ? Math.min(options.length, MAX_LARGE_TEXT_COLUMN_COUNT)
+    : options.length;
   // Leaves room for longer labels while keeping short ones close to equal in width.
   const minWidth = `${Math.floor(80 / columnCount)}%` as const;
   return (

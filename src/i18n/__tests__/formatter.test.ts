@@ -7,7 +7,13 @@ const TODAY = '2027-01-12';
 function createTestFormatter(settings = {}, locale = {}) {
   return createFormatter(
     { language: 'en', unitSystem: 'metric', glucoseUnit: 'mgDl', ...settings },
-    { languageCodes: ['en'], regionCode: 'GB', uses24HourClock: true, decimalSeparator: '.', ...locale },
+    {
+      languageCodes: ['en'],
+      regionCode: 'GB',
+      uses24HourClock: true,
+      decimalSeparator: '.',
+      ...locale,
+    },
   );
 }
 

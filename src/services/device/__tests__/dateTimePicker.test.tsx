@@ -1,4 +1,6 @@
-import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -15,13 +17,27 @@ const VALUE_MS = Date.parse('2027-01-12T07:42:00Z');
 /** Renders the picker and returns the options that the library received. */
 function openPicker(onChange = jest.fn()) {
   const { Picker } = createDeviceDateTimePicker();
-  render(<Picker mode="time" valueMs={VALUE_MS} language="de" uses24HourClock onChange={onChange} onDismiss={jest.fn()} />);
-  const nativePicker = Platform.OS === 'android' ? DateTimePickerAndroid.open : NativeDateTimePicker;
+  render(
+    <Picker
+      mode="time"
+      valueMs={VALUE_MS}
+      language="de"
+      uses24HourClock
+      onChange={onChange}
+      onDismiss={jest.fn()}
+    />,
+  );
+  const nativePicker =
+    Platform.OS === 'android' ? DateTimePickerAndroid.open : NativeDateTimePicker;
   return nativePicker.mock.lastCall[0];
 }
 
 it('shows the wall-clock time by running the picker in UTC', () => {
-  expect(openPicker()).toMatchObject({ mode: 'time', value: new Date(VALUE_MS), timeZoneName: 'UTC' });
+  expect(openPicker()).toMatchObject({
+    mode: 'time',
+    value: new Date(VALUE_MS),
+    timeZoneName: 'UTC',
+  });
 });
 
 it('reports the picked value', () => {
