@@ -20,13 +20,7 @@ import { SessionMark } from './SessionMark';
 
 const MARK_SIZE = 26;
 const LEGEND_MARK_SIZE = 16;
-const LEGEND_STATUSES: readonly SessionStatus[] = [
-  'complete',
-  'partial',
-  'missed',
-  'due',
-  'upcoming',
-];
+const LEGEND_STATUSES: readonly SessionStatus[] = ['complete', 'partial', 'missed', 'due'];
 
 interface ProgressGridProps {
   /** The days of a week that was not stopped. */
@@ -42,6 +36,7 @@ export function ProgressGrid({ grid, hasLegend = false }: ProgressGridProps): Re
   const getStatus = (cell: GridCell): SessionStatus =>
     getSessionStatus(cell, false, toTimestamp(now));
   const statuses = listCells(grid).map(getStatus);
+  const legendStatuses = LEGEND_STATUSES.filter((status) => statuses.includes(status));
   const summary = t('monitoring.progress', {
     done: statuses.filter((status) => status === 'complete').length,
     total: statuses.filter((status) => status !== 'unplanned').length,
@@ -75,9 +70,9 @@ export function ProgressGrid({ grid, hasLegend = false }: ProgressGridProps): Re
           </View>
         ))}
       </View>
-      {hasLegend && (
+      {hasLegend && legendStatuses.length > 0 && (
         <Row wraps style={styles.legend}>
-          {LEGEND_STATUSES.filter((status) => statuses.includes(status)).map((status) => (
+          {legendStatuses.map((status) => (
             <Row key={status} gap={SPACING.xs}>
               <SessionMark status={status} size={LEGEND_MARK_SIZE} />
               <Text variant="caption" tone="secondary">

@@ -58,3 +58,12 @@ export function listCells(grid: readonly GridDay[]): GridCell[] {
 export function findCell(grid: readonly GridDay[], key: SessionKey): GridCell | undefined {
   return grid.find(({ date }) => date === key.date)?.[key.dayPart];
 }
+
+/** Returns the planned days up to today, and any later day that has readings after travel west. */
+export function listElapsedDays(grid: readonly GridDay[], today: LocalDate): GridDay[] {
+  return grid.filter((day) =>
+    listCells([day]).some(
+      ({ isPlanned, readings }) => readings.length > 0 || (isPlanned && day.date <= today),
+    ),
+  );
+}

@@ -2,7 +2,7 @@ import { MS_PER_SECOND } from '../dates/localDate';
 import type { BPReading } from '../readings/types';
 
 export const REST_DURATION_SEC = 300;
-export const PAUSE_DURATION_SEC = 60;
+const PAUSE_DURATION_SEC = 60;
 
 export interface Timer {
   startMs: number;
@@ -10,8 +10,10 @@ export interface Timer {
 }
 
 /** Starts when the reading was saved, so it continues after the app is left or restarted. */
-export function getTimerSince(reading: BPReading, durationSec: number): Timer {
-  return { startMs: Date.parse(reading.createdAt), durationSec };
+export function getPauseTimer(firstReading: BPReading): Timer {
+  // The care notice of a crisis reading says to rest before measuring again.
+  const durationSec = firstReading.category === 'crisis' ? REST_DURATION_SEC : PAUSE_DURATION_SEC;
+  return { startMs: Date.parse(firstReading.createdAt), durationSec };
 }
 
 /** Rounds up. A clock set back to before startMs ends the timer instead of extending it. */

@@ -46,18 +46,15 @@ function RecentResultCard({ planId }: { planId: string }): ReactElement {
 }
 
 interface GuidedWeekCardProps {
-  /** `top` shows only an active week or a new result, and `bottom` only the invitation. */
-  placement?: 'top' | 'bottom';
+  /** `top` shows an active week or a new result, and `bottom` the invitation to start a week. */
+  placement: 'top' | 'bottom';
 }
 
 export function GuidedWeekCard({ placement }: GuidedWeekCardProps): ReactElement | null {
   const activePlan = useActivePlan();
   const endedPlan = findRecentlyEndedPlan(useAppSelector(selectMonitoringPlans), useToday());
-  const requiredPlacement = activePlan || endedPlan ? 'top' : 'bottom';
-  if (placement !== undefined && placement !== requiredPlacement) return null;
-
-  if (activePlan) return <ActiveWeekCard activePlan={activePlan} />;
-  if (endedPlan) return <RecentResultCard planId={endedPlan.id} />;
+  if (activePlan) return placement === 'top' ? <ActiveWeekCard activePlan={activePlan} /> : null;
+  if (placement === 'top') return endedPlan && <RecentResultCard planId={endedPlan.id} />;
   return (
     <ListCard>
       <GuidedWeekRow />

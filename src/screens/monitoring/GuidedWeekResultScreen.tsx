@@ -7,6 +7,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenBackground } from '../../components/common/ScreenBackground';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
+import { DamagedRowsNotice } from '../../components/readings/DamagedRowsNotice';
 import { getPlanRange } from '../../domain/monitoring/plan';
 import { MIN_RESULT_READING_COUNT } from '../../domain/monitoring/result';
 import type { MonitoringPlan } from '../../domain/monitoring/types';
@@ -56,6 +57,7 @@ function WeekResult({ plan }: { plan: MonitoringPlan }): ReactElement {
         {formatDateRange(range, today)}
         {plan.stoppedOn !== null && ` · ${t('monitoring.result.stopped')}`}
       </Text>
+      <DamagedRowsNotice collections={['bloodPressure']} range={range} />
       {result.type === 'averages' ? (
         <>
           <ResultCard result={result} />

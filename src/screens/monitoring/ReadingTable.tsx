@@ -10,7 +10,7 @@ import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { DAY_PART_ICONS } from '../../components/monitoring/dayPartIcons';
 import { getToday, toTimestamp } from '../../domain/dates/timestamp';
-import { listCells } from '../../domain/monitoring/grid';
+import { listCells, listElapsedDays } from '../../domain/monitoring/grid';
 import type { GridCell } from '../../domain/monitoring/grid';
 import { getSessionStatus } from '../../domain/monitoring/progress';
 import type { SessionStatus } from '../../domain/monitoring/progress';
@@ -77,12 +77,8 @@ export function ReadingTable({ plan }: { plan: MonitoringPlan }): ReactElement |
   const now = useNow();
   const grid = useAppSelector((state) => selectPlanGrid(state, plan));
   const [selectedCell, setSelectedCell] = useState<GridCell | null>(null);
-  const lastMeasuredDate = listCells(grid)
-    .filter(({ readings }) => readings.length > 0)
-    .pop()?.date;
-  if (lastMeasuredDate === undefined) return null;
-  const lastDate = plan.stoppedOn ?? getToday(now);
-  const days = grid.filter(({ date }) => date <= lastDate || date <= lastMeasuredDate);
+  if (listCells(grid).every(({ readings }) => readings.length === 0)) return null;
+  const days = listElapsedDays(grid, getToday(now));
 
   return (
     <>

@@ -44,17 +44,27 @@ export function ResultCard({ result }: { result: PlanAverages }): ReactElement {
       <Row wraps gap={SPACING.md}>
         {DAY_PARTS.map((dayPart) => {
           const statistics = result[dayPart];
+          const label = t(`readings.${dayPart}`);
+          const average = statistics && formatValues(statistics.mean);
+          const countText = t('readings.count', { count: statistics?.count ?? 0 });
+          const value = average ? `${average} ${unit}, ${countText}` : countText;
           return (
-            <View key={dayPart} accessible style={styles.dayPart}>
+            <View
+              key={dayPart}
+              accessible
+              role="group"
+              aria-label={t('common.labelledValue', { label, value })}
+              style={styles.dayPart}
+            >
               <Row gap={SPACING.xs}>
                 <Icon {...DAY_PART_ICONS[dayPart]} size={16} />
                 <Text variant="captionStrong" tone="secondary">
-                  {t(`readings.${dayPart}`)}
+                  {label}
                 </Text>
               </Row>
-              <Text variant="figureCard">{statistics ? formatValues(statistics.mean) : '–'}</Text>
+              <Text variant="figureCard">{average ?? '–'}</Text>
               <Text variant="caption" tone="secondary">
-                {t('readings.count', { count: statistics?.count ?? 0 })}
+                {countText}
               </Text>
             </View>
           );

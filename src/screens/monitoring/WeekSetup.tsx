@@ -10,6 +10,7 @@ import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
+import { DamagedRowsNotice } from '../../components/readings/DamagedRowsNotice';
 import { sortNewestFirst } from '../../domain/monitoring/queries';
 import type { ReminderTimes } from '../../domain/monitoring/types';
 import { useSave } from '../../hooks/useSave';
@@ -50,6 +51,7 @@ export function WeekSetup(): ReactElement {
         <Button label={t('monitoring.start.action')} isLoading={isSaving} onPress={startWeek} />
       }
     >
+      <DamagedRowsNotice collections={['monitoringPlans']} />
       <Card>
         <Text variant="heading">{t('monitoring.start.heading')}</Text>
         <Text tone="secondary">{t('monitoring.start.message')}</Text>

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACING.xl,
     justifyContent: 'center',
-    paddingVertical: SPACING.lg,
+    padding: SPACING.lg,
   },
   texts: { alignSelf: 'stretch', gap: SPACING.sm },
 });

@@ -8,10 +8,10 @@ import type { GridCell } from '../../../domain/monitoring/grid';
 import { isSessionTime } from '../../../domain/monitoring/sessionWindow';
 import {
   getRemainingSeconds,
-  getTimerSince,
-  PAUSE_DURATION_SEC,
+  getPauseTimer,
   REST_DURATION_SEC,
 } from '../../../domain/monitoring/timer';
+import type { Timer } from '../../../domain/monitoring/timer';
 import { READINGS_PER_SESSION } from '../../../domain/monitoring/types';
 import type { BPReading } from '../../../domain/readings/types';
 import { useNow } from '../../../hooks/useNow';
@@ -30,18 +30,16 @@ function SessionSteps({ planId, cell }: { planId: string; cell: GridCell }): Rea
   const { clock } = useServices();
   const hasEnded = !isSessionTime(cell, toTimestamp(useNow()));
   const [firstReading] = cell.readings;
-
-  function isFirstReadingWithin(durationSec: number): boolean {
-    if (!firstReading) return false;
-    return (
-      getRemainingSeconds(getTimerSince(firstReading, durationSec), clock.getNow().epochMs) > 0
-    );
-  }
+  const pauseTimer = firstReading && getPauseTimer(firstReading);
+  const isRunning = (timer: Timer): boolean =>
+    getRemainingSeconds(timer, clock.getNow().epochMs) > 0;
 
   // Someone who resumes later than this has probably stood up, and needs to rest again.
-  const [isPrepared, setIsPrepared] = useState(() => isFirstReadingWithin(REST_DURATION_SEC));
+  const [isPrepared, setIsPrepared] = useState(
+    () => pauseTimer !== undefined && isRunning({ ...pauseTimer, durationSec: REST_DURATION_SEC }),
+  );
   const [pauseEndedForId, setPauseEndedForId] = useState(() =>
-    isFirstReadingWithin(PAUSE_DURATION_SEC) ? undefined : firstReading?.id,
+    pauseTimer && isRunning(pauseTimer) ? undefined : firstReading?.id,
   );
   const [lateReading, setLateReading] = useState<BPReading | null>(null);
 
