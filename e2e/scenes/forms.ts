@@ -1,3 +1,4 @@
+import { generatePulseFrames } from '../../test/fakes/pulseSignal';
 import { buildBMIEntry, buildBPReading, buildPulseReading } from '../../test/fakes/readings';
 import type { PreviewPage } from '../support/preview';
 import type { Scene } from '../support/scenes';
@@ -25,6 +26,15 @@ async function enterImperialBmi({ t, press, enterText }: PreviewPage, texts: str
 async function openStoredReading({ press }: PreviewPage, metricName: string, rowName: RegExp) {
   await press(new RegExp(`^${metricName}`));
   await press(rowName);
+}
+
+async function openPulseResult({ page, t, press }: PreviewPage, rhythmIrregularity = 0) {
+  const recording = generatePulseFrames(30_000, { rhythmIrregularity });
+  await page.evaluate((state) => previewFakes.pulseCamera.setState(state), { recording });
+  await press(t('home.measurePulse'));
+  await page.waitForFunction(() => previewFakes.pulseCamera.isTorchOn());
+  await page.evaluate(() => previewFakes.pulseCamera.fastForward(26_000));
+  await page.getByRole('button', { name: t('common.save'), exact: true }).waitFor();
 }
 
 export const SCENES: Scene[] = [
@@ -125,5 +135,19 @@ export const SCENES: Scene[] = [
       await openStoredReading(preview, name, /^68/);
       await preview.enterText(name, '72');
     },
+  },
+  {
+    name: 'forms-pulse-by-hand',
+    options: EMPTY,
+    open: async ({ t, press }) => {
+      await press(t('home.measurePulse'));
+      await press(t('pulse.enterByHand'));
+    },
+  },
+  { name: 'forms-pulse-result', options: EMPTY, open: (preview) => openPulseResult(preview) },
+  {
+    name: 'forms-pulse-result-poor',
+    options: EMPTY,
+    open: (preview) => openPulseResult(preview, 0.3),
   },
 ];

@@ -65,7 +65,7 @@ export function CategoryScale({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md },
-  heading: { minHeight: 24 },
+  heading: { alignContent: 'center', minHeight: 24 },
   track: { height: MARKER_SIZE },
   segment: {
     alignItems: 'center',

@@ -15,8 +15,6 @@ interface ChoiceFieldProps<TValues extends FieldValues, TOutput> {
   options: readonly Option<string>[];
   /** Shows chips, of which the selected one is cleared by a second tap, instead of segments. */
   isOptional?: boolean;
-  /** Shown while the schema refuses the field. */
-  errorMessage?: string;
 }
 
 export function ChoiceField<TValues extends FieldValues, TOutput>({
@@ -25,31 +23,25 @@ export function ChoiceField<TValues extends FieldValues, TOutput>({
   label,
   options,
   isOptional = false,
-  errorMessage,
 }: ChoiceFieldProps<TValues, TOutput>): ReactElement {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field } = useController({ control: form.control, name });
   const selectedValue: string | null = field.value;
 
-  function selectValue(value: string): void {
-    field.onChange(isOptional && value === selectedValue ? null : value);
-    form.clearErrors(name);
-  }
-
   return (
-    <Field label={label} error={fieldState.error && errorMessage}>
+    <Field label={label}>
       {isOptional ? (
         <ChipGroup
           label={label}
           options={options}
           selectedValues={[selectedValue]}
-          onPress={selectValue}
+          onPress={(value) => field.onChange(value === selectedValue ? null : value)}
         />
       ) : (
         <SegmentedControl
           label={label}
           options={options}
           value={selectedValue}
-          onChange={selectValue}
+          onChange={field.onChange}
         />
       )}
     </Field>

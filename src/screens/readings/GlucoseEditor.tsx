@@ -12,14 +12,13 @@ import {
 import type { GlucoseValues } from '../../domain/readings/forms/glucoseForm';
 import { INPUT_ERRORS } from '../../domain/readings/forms/numberInput';
 import { GLUCOSE_LIMITS } from '../../domain/readings/glucose';
-import { MEAL_CONTEXTS } from '../../domain/readings/types';
 import type { GlucoseReading } from '../../domain/readings/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMetricDefinition } from '../../hooks/useMetricDefinition';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
-import { ChoiceField } from './ChoiceField';
 import { GlucoseScale } from './GlucoseScale';
+import { MealContextField } from './MealContextField';
 import { ReadingForm } from './ReadingForm';
 import { useDebouncedValue } from './useDebouncedValue';
 
@@ -50,7 +49,6 @@ export function GlucoseEditor({ reading }: { reading?: GlucoseReading }): ReactE
         unit,
       }),
   };
-  const contexts = MEAL_CONTEXTS.map((value) => ({ value, label: t(`readings.context.${value}`) }));
 
   return (
     <ReadingForm
@@ -64,13 +62,7 @@ export function GlucoseEditor({ reading }: { reading?: GlucoseReading }): ReactE
         inputs={[input]}
         autoFocusName={reading ? undefined : 'value'}
       />
-      <ChoiceField
-        form={form}
-        name="context"
-        label={t('forms.mealContext')}
-        options={contexts}
-        errorMessage={t('forms.error.mealContext')}
-      />
+      <MealContextField form={form} />
       <GlucoseScale valueMgDl={valueMgDl} context={context} />
       <CareNotice advice={advice === debouncedAdvice ? advice : null} />
     </ReadingForm>
