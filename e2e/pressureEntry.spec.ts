@@ -11,7 +11,7 @@ async function typeDigits(page: Page, digits: string) {
   const preview = await openPreview(page, { sample: 'empty' });
   await preview.press('Add blood pressure');
   await expect(getInput(page, 'Systolic')).toBeFocused();
-  await page.keyboard.type(digits, { delay: 50 });
+  await page.keyboard.type(digits);
   return preview;
 }
 
@@ -36,7 +36,8 @@ test('a value above the limit keeps the focus and shows its error', async ({ pag
 test('a correction replaces the number and leaves the focus in it', async ({ page }) => {
   await typeDigits(page, '12882');
   await getInput(page, 'Systolic').click();
-  await page.keyboard.type('138', { delay: 50 });
+  await page.waitForFunction(() => getSelection()?.toString() === '128');
+  await page.keyboard.type('138');
   await expect(getInput(page, 'Systolic')).toHaveValue('138');
   await expect(getInput(page, 'Systolic')).toBeFocused();
 });

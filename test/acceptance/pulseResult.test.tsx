@@ -52,6 +52,13 @@ it('saves nothing on Discard', async () => {
   expect(await readStoredReadings(services, 'pulse')).toEqual([]);
 });
 
+it('asks before Discard loses a note', async () => {
+  await openResult();
+  await enterText('Note', 'Before coffee');
+  await press('Discard');
+  expect(screen.getByText('Discard this result?')).toBeOnTheScreen();
+});
+
 it('asks before an untouched result is closed', async () => {
   await openResult();
   await press('Close');

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
 import { useTextStyle } from '../../hooks/useTextStyle';
-import { COLORS } from '../../theme/colors';
+import { COLORS, withOpacity } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import { SURFACE_STYLE } from '../common/Card';
 import { Text } from '../common/Text';
@@ -12,6 +12,8 @@ import { Text } from '../common/Text';
 /** The advance width of a digit in the figure font, as a fraction of its size. */
 const DIGIT_WIDTH_EM = 0.6;
 const CARET_WIDTH = 4;
+/** Translucent, because Android draws it unchanged behind the white digits. */
+const SELECTION_COLOR = withOpacity(COLORS.accent, 0.5);
 /** Longer than any valid value, so that extra digits cause an error instead of being cut off. */
 const MAX_TEXT_LENGTH = 8;
 
@@ -25,6 +27,7 @@ interface NumberInputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'o
   caption: string;
   /** The length of the longest usual value, which sets the minimum width. */
   characterCount: number;
+  value: string;
   hasError: boolean;
   onBlur: () => void;
   ref: Ref<NumberInputHandle>;
@@ -35,6 +38,7 @@ export function NumberInput({
   label,
   caption,
   characterCount,
+  value,
   hasError,
   onBlur,
   ref,
@@ -42,7 +46,9 @@ export function NumberInput({
   ...inputProps
 }: NumberInputProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
-  const [isFocused, setIsFocused] = useState(false);
+  // Null while the input is not focused.
+  const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
+  const isFocused = textAtFocus !== null;
   // A lineHeight shifts the text of a single-line input on iOS.
   const { lineHeight, ...textStyle } = useTextStyle('figureMain');
   const width = characterCount * DIGIT_WIDTH_EM * textStyle.fontSize + CARET_WIDTH;
@@ -73,11 +79,14 @@ export function NumberInput({
         maxLength={MAX_TEXT_LENGTH}
         placeholder={isFocused ? undefined : '–'}
         placeholderTextColor={COLORS.secondaryText}
-        selectionColor={COLORS.accent}
-        selectTextOnFocus
-        onFocus={() => setIsFocused(true)}
+        cursorColor={COLORS.accent}
+        selectionColor={SELECTION_COLOR}
+        // The selection is made asynchronously, so in a blank input it could take the first digit.
+        selectTextOnFocus={(textAtFocus ?? value) !== ''}
+        value={value}
+        onFocus={() => setTextAtFocus(value)}
         onBlur={() => {
-          setIsFocused(false);
+          setTextAtFocus(null);
           onBlur();
         }}
         style={[styles.input, textStyle, { minHeight: lineHeight, width }]}

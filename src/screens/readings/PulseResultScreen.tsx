@@ -39,6 +39,12 @@ export function PulseResultScreen({ route, navigation }: ScreenProps<'PulseResul
     resultMeasuredAt: measuredAt,
   });
 
+  /** Discard and Measure again state the intent, so they ask only when a note would be lost. */
+  function discardResult(navigate: () => void): void {
+    if (detailsForm.formState.isDirty) navigate();
+    else guard.exit(navigate);
+  }
+
   return (
     <Screen
       header={<StackHeader title={t('forms.pulseResult.title')} exitStyle="close" />}
@@ -48,7 +54,7 @@ export function PulseResultScreen({ route, navigation }: ScreenProps<'PulseResul
             label={t('common.discard')}
             variant="secondary"
             isDisabled={isSaving}
-            onPress={() => guard.exit()}
+            onPress={() => discardResult(() => navigation.goBack())}
             style={styles.discard}
           />
           <Button
@@ -72,7 +78,7 @@ export function PulseResultScreen({ route, navigation }: ScreenProps<'PulseResul
             icon="refresh"
             variant="secondary"
             size="small"
-            onPress={() => guard.exit(() => navigation.replace('PulseMeasure'))}
+            onPress={() => discardResult(() => navigation.replace('PulseMeasure'))}
           />
         </Notice>
       )}
