@@ -161,7 +161,7 @@ describe('notifications', () => {
       startDate: TODAY,
       morningTime: '09:01',
       eveningTime: '20:00',
-      sessions: [],
+      sessions: [{ date: TODAY, dayPart: 'morning', readingIds: [] }],
       stoppedOn: null,
       createdAt,
       updatedAt: createdAt,
@@ -216,7 +216,7 @@ describe('doses', () => {
     services.clock.advanceBy(14 * MS_PER_HOUR);
     services.clock.setTimeZone(NEW_YORK);
     await setAppState('active');
-    expect(screen.getByText(/Amlodipine · Last taken: 14 h ago/)).toBeOnTheScreen();
+    expect(screen.getByText('Last taken: 14 h ago')).toBeOnTheScreen();
   });
 
   it('corrects a missed dose and its time from the history', async () => {

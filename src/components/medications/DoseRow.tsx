@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MS_PER_HOUR } from '../../domain/dates/localDate';
-import { getEpochMs, getLocalDate, getLocalTime, getToday } from '../../domain/dates/timestamp';
+import { getEpochMs, getLocalDate, getLocalTime } from '../../domain/dates/timestamp';
 import type { ZonedTime } from '../../domain/dates/timeZone';
 import { isAnswered, isUpcoming } from '../../domain/doses/status';
 import type { DoseAnswer } from '../../domain/doses/status';
 import type { DoseLog, DoseStatus } from '../../domain/doses/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
-import { formatDateTime, joinDetails } from '../../i18n/doseText';
+import { joinDetails } from '../../i18n/doseText';
 import type { Formatter } from '../../i18n/formatter';
 import { COLORS } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
@@ -40,14 +40,17 @@ interface DoseRowProps {
 }
 
 function formatStatus(dose: DoseLog, formatter: Formatter, now: ZonedTime): string {
-  const { t, formatRemaining, formatTime } = formatter;
+  const { t, formatDate, formatRemaining, formatTime } = formatter;
   const { status, actedAt, scheduledAt } = dose;
   if (status === 'taken' && actedAt) {
     const wallClock = { date: getLocalDate(actedAt), time: getLocalTime(actedAt) };
     const time =
       wallClock.date === dose.localDate
         ? formatTime(wallClock.time)
-        : formatDateTime(formatter, wallClock, getToday(now));
+        : t('medications.dose.dateTime', {
+            date: formatDate(wallClock.date, 'dayMonthShort'),
+            time: formatTime(wallClock.time),
+          });
     return t('medications.status.takenAt', { time });
   }
   if (status === 'pending' && scheduledAt && isUpcoming(dose, now.epochMs)) {
@@ -137,5 +140,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
-  status: { flexShrink: 1 },
+  status: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
 });

@@ -37,7 +37,8 @@ export function useNotificationPermission(onFinish?: () => void): NotificationPe
     setIsExplaining(false);
     if (showsNames !== undefined)
       await dispatch(updateSettings({ showsMedicineNames: showsNames }));
-    await dispatch(requestReminderPermission());
+    // A failed request leaves the permission as it was, which ReminderWarnings shows.
+    await dispatch(requestReminderPermission()).catch(() => undefined);
     onFinish?.();
   });
 

@@ -30,6 +30,10 @@ const MAX_BACKFILL_DAYS = 366;
 /** A time-zone change can move the local date back by this much. */
 export const MAX_DATE_SHIFT_DAYS = 2;
 
+export function isClockSetBack({ synchronizedAt }: DoseSynchronization, now: ZonedTime): boolean {
+  return synchronizedAt !== null && getEpochMs(synchronizedAt) > now.epochMs;
+}
+
 /** Returns the time and zone of the previous synchronization, never later than now. */
 function getPreviousTime(
   { synchronizedAt, timeZoneId }: DoseSynchronization,
@@ -150,9 +154,8 @@ export function reconcileDoses(diary: DoseDiary, now: ZonedTime): DoseDiary {
   const revisedDoses = reviseUnansweredDoses(diary, previousTime, now);
   const saved = generateAbsentDoses({ ...diary, doses: revisedDoses }, previousTime, now);
   const doses = changePartitions(revisedDoses, { saved }, DOSE_SCHEME);
-  const { synchronizedAt, timeZoneId } = doseSynchronization;
-  const isClockSetBack = synchronizedAt !== null && getEpochMs(synchronizedAt) > now.epochMs;
-  const isRecordValid = timeZoneId === now.timeZone.id && !isClockSetBack;
+  const isRecordValid =
+    doseSynchronization.timeZoneId === now.timeZone.id && !isClockSetBack(doseSynchronization, now);
   if (doses === diary.doses && (isRecordValid || medications.length === 0)) return diary;
 
   const hasOffsetChanged =

@@ -5,8 +5,8 @@ export type SchedulerOperation =
 
 interface OperationOptions {
   requestLimit: number;
-  /** Schedules unchanged requests again, for when their alarms may have been lost. */
-  rearmsUnchanged: boolean;
+  /** Scheduled again even when unchanged, because their alarms may have been lost. */
+  rearmedIdentifiers: readonly string[];
   epochMs: number;
 }
 
@@ -17,7 +17,7 @@ interface OperationOptions {
 export function listSchedulerOperations(
   scheduledRequests: readonly NotificationRequest[],
   plannedRequests: readonly NotificationRequest[],
-  { requestLimit, rearmsUnchanged, epochMs }: OperationOptions,
+  { requestLimit, rearmedIdentifiers, epochMs }: OperationOptions,
 ): SchedulerOperation[] {
   const scheduledById = new Map(scheduledRequests.map((request) => [request.identifier, request]));
   const plannedIds = new Set(plannedRequests.map(({ identifier }) => identifier));
@@ -32,7 +32,7 @@ export function listSchedulerOperations(
     const isUnchanged = JSON.stringify(scheduledRequest) === JSON.stringify(request);
     // An inexact Android alarm can still be waiting after its time; scheduling would discard it.
     const hasElapsed = request.trigger.type === 'date' && request.trigger.epochMs <= epochMs;
-    if (hasElapsed || (isUnchanged && !rearmsUnchanged)) continue;
+    if (hasElapsed || (isUnchanged && !rearmedIdentifiers.includes(request.identifier))) continue;
 
     if (!scheduledRequest && spareCount > 0) spareCount -= 1;
     else if (!scheduledRequest) operations.push(...cancellations.splice(0, 1));

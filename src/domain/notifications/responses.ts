@@ -1,14 +1,15 @@
 import { MS_PER_MINUTE } from '../dates/localDate';
 import type { LocalDate } from '../dates/localDate';
 import { getTimeZone } from '../dates/timeZone';
-import type { TimeZone } from '../dates/timeZone';
+import type { TimeZone, ZonedTime } from '../dates/timeZone';
 import { findDose } from '../doses/queries';
 import { createDoseId } from '../doses/schedule';
+import { isUpcoming } from '../doses/status';
 import type { DoseLog } from '../doses/types';
 import type { Partitions } from '../partitions';
 
 import { getLatestOccurrence } from './occurrences';
-import type { DeliveredNotification, DoseSubject } from './types';
+import type { DeliveredNotification, DoseSubject, NotificationRequest } from './types';
 
 /** A notification can be stamped slightly before the minute of its trigger. */
 const EARLY_DELIVERY_TOLERANCE_MS = MS_PER_MINUTE;
@@ -51,4 +52,15 @@ export function findNotifiedDoses(
     ...subject,
     date: getDoseDate(notification, subject, timeZone),
   });
+}
+
+/** True while the request's latest occurrence is due and unanswered, so its alarm may be late. */
+export function isRequestDue(
+  doses: Partitions<DoseLog>,
+  request: NotificationRequest,
+  now: ZonedTime,
+): boolean {
+  return findNotifiedDoses(doses, { request, deliveredAtMs: now.epochMs }, now.timeZone).some(
+    (dose) => dose.status === 'pending' && !isUpcoming(dose, now.epochMs),
+  );
 }

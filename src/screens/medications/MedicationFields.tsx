@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import type { Control, FieldError } from 'react-hook-form';
 
-import { ChipGroup } from '../../components/common/ChipGroup';
 import { Field } from '../../components/common/Field';
 import { ListCard } from '../../components/common/ListCard';
 import { Notice } from '../../components/common/Notice';
@@ -10,7 +9,6 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { TextField } from '../../components/common/TextField';
 import type { TextFieldProps } from '../../components/common/TextField';
-import { WEEKDAYS } from '../../domain/dates/localDate';
 import { getToday } from '../../domain/dates/timestamp';
 import { getScheduleChangeDate, isSameSchedule } from '../../domain/doses/editing';
 import { parseErrorCode } from '../../domain/doses/medicationForm';
@@ -26,10 +24,10 @@ import { MAX_NOTE_LENGTH } from '../../domain/readings/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
-import { formatWeekday } from '../../i18n/doseText';
 import { selectDoses, selectMedications } from '../../store/selectors/medications';
 
 import { ReminderTimesField } from './ReminderTimesField';
+import { WeekdaysField } from './WeekdaysField';
 
 interface MedicationFieldsProps {
   control: Control<MedicationFormValues>;
@@ -42,8 +40,7 @@ export function MedicationFields({
   medicationId,
   storedMedication,
 }: MedicationFieldsProps): ReactElement {
-  const formatter = useFormatter();
-  const { t } = formatter;
+  const { t } = useFormatter();
   const now = useNow();
   const doses = useAppSelector(selectDoses);
   const medications = useAppSelector(selectMedications);
@@ -132,25 +129,11 @@ export function MedicationFields({
           control={control}
           name="weekdays"
           render={({ field, fieldState }) => (
-            <Field label={t('medications.editor.weekdays')} error={formatError(fieldState.error)}>
-              <ChipGroup
-                label={t('medications.editor.weekdays')}
-                options={WEEKDAYS.map((value) => ({
-                  value,
-                  label: formatWeekday(formatter, value, 'weekdayShort'),
-                  accessibleName: formatWeekday(formatter, value, 'weekday'),
-                }))}
-                selectedValues={field.value}
-                allowsMultiple
-                onPress={(weekday) =>
-                  field.onChange(
-                    field.value.includes(weekday)
-                      ? field.value.filter((other) => other !== weekday)
-                      : [...field.value, weekday].sort(),
-                  )
-                }
-              />
-            </Field>
+            <WeekdaysField
+              weekdays={field.value}
+              error={formatError(fieldState.error)}
+              onChange={field.onChange}
+            />
           )}
         />
       )}

@@ -9,8 +9,8 @@ export interface ReminderStatus {
   permission: NotificationPermission | null;
   /** The language of the channels and buttons. */
   configuredLanguage: Language | null;
-  /** False while scheduled requests may have no alarm, or an inexact one. */
-  areAlarmsArmed: boolean;
+  /** Scheduled requests that may have no alarm, or an inexact one. */
+  unarmedIdentifiers: string[] | 'all';
   hasFailed: boolean;
   uncoveredMedicationNames: string[];
 }
@@ -19,7 +19,7 @@ const initialState: ReminderStatus = {
   permission: null,
   configuredLanguage: null,
   // Android's Force stop removes alarms while the library still lists their requests.
-  areAlarmsArmed: false,
+  unarmedIdentifiers: 'all',
   hasFailed: false,
   uncoveredMedicationNames: [],
 };

@@ -30,7 +30,7 @@ function snoozeNotification(response: NotificationResponse): AppThunk<Promise<Re
       return describeUnchangedDoses(notifiedDoses);
     }
     const snooze = createSnooze(notifiedDoses, now);
-    await dispatch(synchronizeDoses([snooze]));
+    await dispatch(synchronizeDoses({ newSnoozes: [snooze] }));
     const { hasFailed, permission } = getState().reminderStatus;
     if (hasFailed || permission !== 'granted') return { type: 'snoozeFailed' };
     return {

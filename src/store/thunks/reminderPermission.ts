@@ -15,12 +15,10 @@ export function requestReminderPermission(): AppThunk {
 }
 
 export function openExactAlarmSettings(): AppThunk {
-  return async (dispatch, _getState, { enqueueReminderTask, notificationScheduler }) => {
-    await notificationScheduler.openExactAlarmSettings();
+  return async (dispatch, _getState, { notificationScheduler, system }) => {
+    // Rejects when no activity handles the intent; the app's settings page has the switch too.
+    await notificationScheduler.openExactAlarmSettings().catch(() => system.openSettings());
     // Alarms that were set before the permission stay inexact until they are set again.
-    await enqueueReminderTask(() =>
-      Promise.resolve(dispatch(reminderStatusChanged({ areAlarmsArmed: false }))),
-    );
-    await dispatch(synchronizeDoses());
+    await dispatch(synchronizeDoses({ rearmsAll: true }));
   };
 }

@@ -1,21 +1,29 @@
 import type { ZonedTime } from '../../domain/dates/timeZone';
-import { reconcileDoses } from '../../domain/doses/synchronization';
+import { isClockSetBack, reconcileDoses } from '../../domain/doses/synchronization';
 import type { DoseDiary } from '../../domain/doses/synchronization';
 import { listMeasurementReminders } from '../../domain/monitoring/reminders';
 import { listSchedulerOperations } from '../../domain/notifications/operations';
 import type { SchedulerOperation } from '../../domain/notifications/operations';
 import { planNotifications } from '../../domain/notifications/plan';
-import { findNotifiedDoses } from '../../domain/notifications/responses';
+import { findNotifiedDoses, isRequestDue } from '../../domain/notifications/responses';
 import { listAwaitedMedications, SNOOZE_MINUTES } from '../../domain/notifications/snoozes';
 import type { Snooze } from '../../domain/notifications/snoozes';
+import type { NotificationRequest } from '../../domain/notifications/types';
 import { createNotificationFormatter } from '../../i18n/doseText';
 import { createFormatter } from '../../i18n/formatter';
 import { getTranslator } from '../../i18n/i18n';
 import type { NotificationScheduler } from '../../services/notificationScheduler';
 import { reminderStatusChanged } from '../slices/reminderStatusSlice';
+import type { ReminderStatus } from '../slices/reminderStatusSlice';
 import type { AppThunk } from '../types';
 
 import { commitDoseDiary } from './doses';
+
+interface SynchronizationOptions {
+  newSnoozes?: readonly Snooze[];
+  /** Sets the alarm of every request again. */
+  rearmsAll?: boolean;
+}
 
 export function configureScheduler(): AppThunk {
   return async (dispatch, getState, { notificationScheduler }) => {
@@ -67,8 +75,24 @@ async function dismissAnsweredNotifications(
   }
 }
 
-function applyNotificationPlan(newSnoozes: readonly Snooze[]): AppThunk {
+/** Rearming would discard an alarm that is only late, so a due request is deferred. */
+function partitionUnarmed(
+  requests: readonly NotificationRequest[],
+  unarmedIdentifiers: ReminderStatus['unarmedIdentifiers'],
+  { doses }: DoseDiary,
+  now: ZonedTime,
+): { rearmed: string[]; deferred: string[] } {
+  const groups = { rearmed: [] as string[], deferred: [] as string[] };
+  for (const request of requests) {
+    if (unarmedIdentifiers !== 'all' && !unarmedIdentifiers.includes(request.identifier)) continue;
+    groups[isRequestDue(doses, request, now) ? 'deferred' : 'rearmed'].push(request.identifier);
+  }
+  return groups;
+}
+
+function applyNotificationPlan({ newSnoozes = [], rearmsAll }: SynchronizationOptions): AppThunk {
   return async (dispatch, getState, { clock, notificationScheduler: scheduler, system }) => {
+    if (rearmsAll) dispatch(reminderStatusChanged({ unarmedIdentifiers: 'all' }));
     await dispatch(configureScheduler());
     const permission = await scheduler.getPermission();
     dispatch(reminderStatusChanged({ permission }));
@@ -96,16 +120,26 @@ function applyNotificationPlan(newSnoozes: readonly Snooze[]): AppThunk {
     const plannedRequests = plan.requests.filter(
       ({ identifier }) => permission === 'granted' || scheduledIds.has(identifier),
     );
+    const { rearmed, deferred } = partitionUnarmed(
+      scheduledRequests,
+      reminderStatus.unarmedIdentifiers,
+      doseDiary,
+      now,
+    );
     const operations = listSchedulerOperations(scheduledRequests, plannedRequests, {
       requestLimit,
-      rearmsUnchanged: !reminderStatus.areAlarmsArmed,
+      rearmedIdentifiers: rearmed,
       epochMs: now.epochMs,
     });
     const { hasFailed } = await runOperations(scheduler, operations);
     const uncoveredMedicationNames = plan.uncoveredMedications.map(({ name }) => name);
     // Android lists a request even when setting its alarm threw, so a failure rearms everything.
     dispatch(
-      reminderStatusChanged({ hasFailed, areAlarmsArmed: !hasFailed, uncoveredMedicationNames }),
+      reminderStatusChanged({
+        hasFailed,
+        unarmedIdentifiers: hasFailed ? 'all' : deferred,
+        uncoveredMedicationNames,
+      }),
     );
     await dismissAnsweredNotifications(scheduler, doseDiary, now);
   };
@@ -115,12 +149,15 @@ function applyNotificationPlan(newSnoozes: readonly Snooze[]): AppThunk {
  * Brings the dose logs and the scheduled notifications up to date. Idempotent, and never rejects:
  * a scheduling failure is reported in reminderStatus.
  */
-export function synchronizeDoses(newSnoozes: readonly Snooze[] = []): AppThunk {
-  return async (dispatch, _getState, { enqueueReminderTask }) => {
+export function synchronizeDoses(options: SynchronizationOptions = {}): AppThunk {
+  return async (dispatch, getState, { clock, enqueueReminderTask }) => {
+    // Android's alarms are instants, so those set under a clock that ran ahead are too late.
+    const rearmsAll =
+      options.rearmsAll ?? isClockSetBack(getState().diary.doseSynchronization, clock.getNow());
     // This write holds only derived logs, which the next run derives again.
     await dispatch(commitDoseDiary()).catch(() => undefined);
-    await enqueueReminderTask(() => dispatch(applyNotificationPlan(newSnoozes))).catch(() =>
-      dispatch(reminderStatusChanged({ hasFailed: true })),
-    );
+    await enqueueReminderTask(() =>
+      dispatch(applyNotificationPlan({ ...options, rearmsAll })),
+    ).catch(() => dispatch(reminderStatusChanged({ hasFailed: true })));
   };
 }

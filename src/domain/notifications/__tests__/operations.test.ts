@@ -7,7 +7,7 @@ function createRequest(identifier, overrides = {}) {
 function describeOperations(scheduled, planned, options = {}) {
   return listSchedulerOperations(scheduled, planned, {
     requestLimit: 64,
-    rearmsUnchanged: false,
+    rearmedIdentifiers: [],
     epochMs: 1000,
     ...options,
   }).map(({ type, identifier, request }) => `${type} ${identifier ?? request.identifier}`);
@@ -37,10 +37,10 @@ it('replaces a request from another time zone', () => {
 });
 
 it('schedules unchanged requests again on demand', () => {
-  expect(describeOperations([a], [a], { rearmsUnchanged: true })).toEqual(['schedule a']);
+  expect(describeOperations([a], [a], { rearmedIdentifiers: ['a'] })).toEqual(['schedule a']);
 });
 
 it('keeps a late one-off request without scheduling it again', () => {
   const late = createRequest('late', { trigger: { type: 'date', epochMs: 500 } });
-  expect(describeOperations([late], [late], { rearmsUnchanged: true })).toEqual([]);
+  expect(describeOperations([late], [late], { rearmedIdentifiers: ['late'] })).toEqual([]);
 });

@@ -131,6 +131,29 @@ describe('with one daily medication', () => {
     expect(app.advanceTo('2027-01-12 09:00')).toHaveLength(1);
   });
 
+  it('restores alarms after a clock that ran ahead is corrected', async () => {
+    app.advanceTo('2028-01-12 07:00');
+    await app.synchronize();
+    app.advanceTo('2027-01-12 07:30');
+    await app.synchronize();
+    expect(app.advanceTo('2027-01-12 09:00')).toHaveLength(1);
+  });
+
+  it('leaves the alarm of a due dose alone at launch, since it may only be late', async () => {
+    const schedule = jest.spyOn(app.scheduler, 'schedule');
+    app.advanceTo('2027-01-12 08:10');
+    await app.restart();
+    expect(schedule.mock.calls.map(([{ trigger }]) => trigger.weekday)).toEqual([1, 3, 4, 5, 6, 7]);
+  });
+
+  it('restores that alarm once the dose is answered', async () => {
+    app.scheduler.forceStop();
+    app.advanceTo('2027-01-12 08:10');
+    await app.restart();
+    await app.runThunk(answerListedDose(listDoses(app.getDiary())[0], 'taken'));
+    expect(app.advanceTo('2027-01-19 09:00')).toHaveLength(7);
+  });
+
   it('sets every alarm again after the exact-alarm setting was opened', async () => {
     const schedule = jest.spyOn(app.scheduler, 'schedule');
     await app.runThunk(openExactAlarmSettings());
