@@ -69,6 +69,16 @@ function createFileScene(
   };
 }
 
+/** Makes every chunk exceed its time slice, and each pause last long enough for a screenshot. */
+function slowDownTasks(): void {
+  const schedule = window.setTimeout;
+  let nowMs = performance.now();
+  performance.now = () => (nowMs += 50);
+  Object.assign(window, {
+    setTimeout: (callback: () => void, delayMs = 0) => schedule(callback, delayMs || 50),
+  });
+}
+
 const openColumns = ({ t, press }: PreviewPage) => press(new RegExp(`^${t('csv.columns.title')}`));
 
 export const SCENES: Scene[] = [
@@ -109,6 +119,14 @@ export const SCENES: Scene[] = [
     name: 'csv-import-encoding',
     options: EMPTY,
     open: (preview) => chooseFile(preview, WINDOWS_1251_FILE, 'latin1'),
+  },
+  {
+    name: 'csv-import-progress',
+    options: EMPTY,
+    async open(preview) {
+      await preview.page.evaluate(slowDownTasks);
+      await chooseFile(preview, `Date,Pulse\n${'2026-11-02,70\n'.repeat(20_000)}`);
+    },
   },
   { name: 'csv-export-readings', options: { sample: 'sample' }, open: openExport },
   {

@@ -24,7 +24,7 @@ import { SPACING } from '../../theme/layout';
 import { getColumnName, getRoleLabel } from './columnLabels';
 import { useBackOverride } from './useBackOverride';
 
-const SHOWN_SAMPLE_COUNT = 3;
+const SHOWN_SAMPLE_COUNT = 2;
 const MAX_SAMPLE_LENGTH = 24;
 
 interface ColumnRowProps {
@@ -38,7 +38,7 @@ function ColumnRow({ name, column, onChange }: ColumnRowProps): ReactElement {
   const { isCompact } = useLayout();
   const [isChoosing, setIsChoosing] = useState(false);
   const roleLabel = getRoleLabel(column.role, t);
-  const samples = column.sampleCells
+  const samples = [...new Set(column.sampleCells)]
     .slice(0, SHOWN_SAMPLE_COUNT)
     .map((cell) =>
       cell.length > MAX_SAMPLE_LENGTH ? `${cell.slice(0, MAX_SAMPLE_LENGTH)}…` : cell,

@@ -13,6 +13,7 @@ import { DamagedRowsNotice } from '../../components/readings/DamagedRowsNotice';
 import type { ProgressListener } from '../../domain/csv/progress';
 import { METRICS } from '../../domain/readings/types';
 import type { Reading } from '../../domain/readings/types';
+import { hideFlashMessage, showFlashMessage } from '../../hooks/flashMessage';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePeriodSelection } from '../../hooks/usePeriodSelection';
 import { useSave } from '../../hooks/useSave';
@@ -39,7 +40,6 @@ export function CsvExportScreen(): ReactElement {
   const { t } = formatter;
   const dispatch = useAppDispatch();
   const [subject, setSubject] = useState<(typeof SUBJECTS)[number]>('readings');
-  const [hasFailed, setHasFailed] = useState(false);
   const selection = usePeriodSelection('all');
   const { progress, runTask } = useTaskProgress();
   const readingLists = useAppSelector((state) => selectExportedReadings(state, selection.range));
@@ -71,8 +71,10 @@ export function CsvExportScreen(): ReactElement {
 
   // useSave ignores a second tap, for which the share sheet would reject.
   const { save: share, isSaving: isSharing } = useSave(async () => {
-    setHasFailed(false);
-    await runTask(shareCsv).catch(() => setHasFailed(true));
+    hideFlashMessage();
+    await runTask(shareCsv).catch(() =>
+      showFlashMessage({ text: t('csv.export.failed'), isError: true }),
+    );
   });
 
   const header = <StackHeader title={t('csv.export.title')} />;
@@ -87,16 +89,13 @@ export function CsvExportScreen(): ReactElement {
     <Screen
       header={header}
       footer={
-        <>
-          {hasFailed && <Notice tone="warning" message={t('csv.export.failed')} isAnnounced />}
-          <Button
-            label={t('csv.export.share')}
-            icon="share-outline"
-            isLoading={isSharing}
-            isDisabled={rowCount === 0}
-            onPress={() => share()}
-          />
-        </>
+        <Button
+          label={t('csv.export.share')}
+          icon="share-outline"
+          isLoading={isSharing}
+          isDisabled={rowCount === 0}
+          onPress={() => share()}
+        />
       }
     >
       <SegmentedControl

@@ -11,13 +11,13 @@ import { RefusalStep } from './RefusalStep';
 import { ResultStep } from './ResultStep';
 import { StartStep } from './StartStep';
 import { useCsvImport } from './useCsvImport';
-import { useHeightInput } from './useHeightInput';
+import { useHeightForm } from './useHeightForm';
 
 export function CsvImportScreen(): ReactElement {
   const { t } = useTranslation();
   const csvImport = useCsvImport();
   // Held here so that a typed height outlives the progress screen and a failed save.
-  const heightInput = useHeightInput();
+  const heightForm = useHeightForm();
   const { state, progress, isSaving } = csvImport;
 
   if (progress !== null) {
@@ -40,7 +40,7 @@ export function CsvImportScreen(): ReactElement {
         <EncodingStep file={state.file} onChoose={csvImport.readFile} onBack={csvImport.reset} />
       );
     case 'preview':
-      return <PreviewStep state={state} csvImport={csvImport} heightInput={heightInput} />;
+      return <PreviewStep state={state} csvImport={csvImport} heightForm={heightForm} />;
     case 'done':
       return (
         <ResultStep record={state.record} preview={state.preview} onUndone={csvImport.reset} />

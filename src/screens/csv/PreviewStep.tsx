@@ -13,6 +13,7 @@ import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { isTableReadable } from '../../domain/csv/table/readCsvFile';
+import { submitForm } from '../../hooks/useSchemaForm';
 import { COLORS } from '../../theme/colors';
 
 import { describeUnusedColumns } from './columnLabels';
@@ -23,15 +24,15 @@ import { PreviewSummary } from './PreviewSummary';
 import { Questions } from './Questions';
 import { SkippedRowsSection, SkippedRowsStep } from './SkippedRows';
 import type { CsvImport, PreviewState } from './useCsvImport';
-import type { HeightInput } from './useHeightInput';
+import type { HeightForm } from './useHeightForm';
 
 interface PreviewStepProps {
   state: PreviewState;
   csvImport: CsvImport;
-  heightInput: HeightInput;
+  heightForm: HeightForm;
 }
 
-export function PreviewStep({ state, csvImport, heightInput }: PreviewStepProps): ReactElement {
+export function PreviewStep({ state, csvImport, heightForm }: PreviewStepProps): ReactElement {
   const { t } = useTranslation();
   const [detail, setDetail] = useState<'columns' | 'encoding' | 'skippedRows' | null>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -68,8 +69,8 @@ export function PreviewStep({ state, csvImport, heightInput }: PreviewStepProps)
     );
   }
 
-  function saveReadings(): void {
-    const heightCm = preview.needsHeight ? heightInput.validate() : null;
+  async function saveReadings(): Promise<void> {
+    const heightCm = preview.needsHeight ? await submitForm(heightForm) : null;
     if (preview.needsHeight && heightCm === null) scrollRef.current?.scrollTo({ y: 0 });
     else csvImport.save(heightCm);
   }
@@ -78,7 +79,11 @@ export function PreviewStep({ state, csvImport, heightInput }: PreviewStepProps)
     if (!hasColumns)
       return <Button label={t('csv.columns.assign')} onPress={() => setDetail('columns')} />;
     if (preview.needsAnswers)
-      return <Button label={t('csv.question.unanswered')} isDisabled onPress={saveReadings} />;
+      return (
+        <Text variant="bodyStrong" isCentered>
+          {t('csv.question.unanswered')}
+        </Text>
+      );
     const count = preview.entries.length;
     if (count === 0)
       return <Button label={t('csv.import.chooseAnotherFile')} onPress={csvImport.chooseFile} />;
@@ -86,7 +91,7 @@ export function PreviewStep({ state, csvImport, heightInput }: PreviewStepProps)
       <Button
         label={t('csv.import.confirm', { count })}
         isLoading={csvImport.isSaving}
-        onPress={saveReadings}
+        onPress={() => void saveReadings()}
       />
     );
   }
@@ -108,7 +113,7 @@ export function PreviewStep({ state, csvImport, heightInput }: PreviewStepProps)
             answers={answers}
             onChange={(changedAnswers) => csvImport.changePreview({ answers: changedAnswers })}
           />
-          {preview.needsHeight && <HeightQuestion input={heightInput} />}
+          {preview.needsHeight && <HeightQuestion form={heightForm} />}
           {!preview.needsAnswers && <PreviewSummary preview={preview} />}
           <SkippedRowsSection
             rows={preview.skippedRows}

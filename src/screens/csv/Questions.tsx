@@ -15,18 +15,18 @@ import { ChoiceRow } from './ChoiceRow';
 interface QuestionCardProps {
   title: string;
   hint: string;
-  isAnswered: boolean;
+  isUnanswered?: boolean;
   children: ReactNode;
 }
 
 export function QuestionCard({
   title,
   hint,
-  isAnswered,
+  isUnanswered = false,
   children,
 }: QuestionCardProps): ReactElement {
   return (
-    <Card style={!isAnswered && { borderColor: STATUS_COLORS.elevated }}>
+    <Card style={isUnanswered && { borderColor: STATUS_COLORS.elevated }}>
       <View>
         <Text variant="bodyStrong" role="heading">
           {title}
@@ -63,7 +63,7 @@ function UnitQuestion<TUnit extends ImportedGlucoseUnit | WeightUnit>({
   const getLabel = (unit: ImportedGlucoseUnit | WeightUnit): string =>
     unit === 'gL' || unit === 'st' ? t(`csv.question.${unit}`) : t(`readings.unit.${unit}`);
   return (
-    <QuestionCard title={title} hint={t('csv.question.hint')} isAnswered={answer !== undefined}>
+    <QuestionCard title={title} hint={t('csv.question.hint')} isUnanswered={answer === undefined}>
       <SegmentedControl
         label={title}
         options={units.map((unit) => ({ value: unit, label: getLabel(unit) }))}
@@ -90,7 +90,7 @@ export function Questions({ questions, answers, onChange }: QuestionsProps): Rea
         <QuestionCard
           title={dateTitle}
           hint={t('csv.question.hint')}
-          isAnswered={answers.dateOrder !== undefined}
+          isUnanswered={answers.dateOrder === undefined}
         >
           <View role="radiogroup" aria-label={dateTitle}>
             {dateOrder.options.map((order) => {

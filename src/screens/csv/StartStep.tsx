@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
+import { IconCircle } from '../../components/common/IconCircle';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { Row } from '../../components/common/Row';
@@ -55,10 +55,10 @@ export function StartStep({ onChooseFile }: { onChooseFile: () => void }): React
         title={t('csv.import.introTitle')}
         message={t('csv.import.introMessage')}
       >
-        <Row wraps style={styles.metrics}>
+        <Row gap={SPACING.md}>
           {METRICS.map((metric) => {
-            const { name, color } = getMetricAppearance(metric, formatter);
-            return <Badge key={metric} label={name} color={color} />;
+            const { icon, color } = getMetricAppearance(metric, formatter);
+            return <IconCircle key={metric} name={icon} color={color} size={44} />;
           })}
         </Row>
       </EmptyState>
@@ -77,6 +77,5 @@ export function StartStep({ onChooseFile }: { onChooseFile: () => void }): React
 }
 
 const styles = StyleSheet.create({
-  metrics: { justifyContent: 'center' },
   stackedRow: { paddingBottom: SPACING.md },
 });

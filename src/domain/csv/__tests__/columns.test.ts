@@ -9,6 +9,9 @@ describe('blood pressure headers', () => {
     'date;time;bpSystolic;bpDiastolic;heartRate',
     'Day;Hour;Top number;Bottom number;HR',
     'Date;Time;High pressure;Low pressure;BPM',
+    'Date;Time (hr);High;Low;Pulse',
+    'Date;Time;Blood pressure;;Pulse',
+    'date;time;com.app.pressure.systolic;com.app.pressure.diastolic;com.app.pressure.pulse',
     'Дата;Время;Верхнее;Нижнее;Пульс, уд/мин',
     'ДАТА;ВРЕМЯ;САД;ДАД;ЧСС',
     'Sana;Vaqt;Yuqori bosim;Pastki bosim;Yurak urishi',
@@ -59,11 +62,18 @@ describe('columns that only resemble a measurement', () => {
     'Muscle weight (kg)',
     'Cholesterol (mg/dL)',
     'Average glucose (mg/dL)',
+    'Weight control (kg)',
+    'Sugar (g)',
     'Max',
+    'Min',
     'Dia',
   ])('ignores %s', async (header) => {
     const entries = await listEntries(`Date,${header},Weight (kg)\n2026-03-14,90,80`);
     expect(entries).toEqual(['2026-03-14T12:00 80 kg']);
+  });
+
+  it('ignores sugar among nutrients', async () => {
+    expect(await listEntries('Date,Sugar,Protein\n2026-03-14,45,30')).toEqual([]);
   });
 
   it('takes the date of measurement and not of birth', async () => {
@@ -117,6 +127,11 @@ describe('layouts', () => {
       '2026-03-14T07:15 128/82 66',
       '2026-03-14T21:40 134/86 72',
     ]);
+  });
+
+  it('reads numbered readings by the form of their cells', async () => {
+    const entries = await listEntries('Date,Reading 1,Reading 2\n2026-03-14,134/86,128/80');
+    expect(entries).toEqual(['2026-03-14T12:00 134/86', '2026-03-14T12:00 128/80']);
   });
 
   it('leaves out a group of averages', async () => {

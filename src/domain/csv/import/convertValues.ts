@@ -74,12 +74,7 @@ export function convertValues(
   if (storedValues.some((otherValue) => Math.abs(otherValue - value) > TOLERANCE[metric])) {
     return { reason: 'conflictingValues', text: describeQuantities(quantities) };
   }
-  // A weight is checked as displayed, since the form accepts 22.0 lb, which is 9.98 kg.
-  const isWithinLimits =
-    metric === 'glucose'
-      ? isWithinRange(value, GLUCOSE_LIMITS_MG_DL)
-      : isWithinRange(roundHalfUp(value, 1), WEIGHT_LIMITS_KG);
-  if (!isWithinLimits) {
+  if (!isWithinRange(value, metric === 'glucose' ? GLUCOSE_LIMITS_MG_DL : WEIGHT_LIMITS_KG)) {
     return { reason: 'outOfLimits', text: describeQuantities(quantities) };
   }
   if (values.metric === 'glucose')

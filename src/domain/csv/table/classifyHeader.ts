@@ -10,6 +10,9 @@ import type { ColumnRole } from './types';
 export type HeaderRole = ColumnRole | 'upper' | 'lower';
 
 const MAX_HEADER_LENGTH = 120;
+/** A namespace such as `com.vendor.blood_pressure.`, and hours that would read as heart rate. */
+const NOISE_PATTERN = /^(?:[a-z_]{3,}\.){2,}(?=[a-z])|\(hrs?\)/;
+const GRAMS_PATTERN = /[([][gг][)\]]/;
 
 export function getRoleOfUnit(unit: Unit | null): ColumnRole | null {
   if (isGlucoseUnit(unit)) return 'glucose';
@@ -51,8 +54,9 @@ function classifyMeasurement(words: string, header: string): HeaderRole | null {
 
 /** Returns what a header says that its column holds: null if unknown, ignored if unrelated. */
 export function classifyHeader(header: string): HeaderRole | null {
-  const words = header.length > MAX_HEADER_LENGTH ? '' : toWords(header);
+  const words = header.length > MAX_HEADER_LENGTH ? '' : toWords(header.replace(NOISE_PATTERN, ''));
   if (words === '') return null;
+  if (GRAMS_PATTERN.test(header)) return 'ignored';
   if (terms.TIME_ZONE_TERMS.test(words)) return 'timeZone';
   if (terms.CONTROL_TERMS.test(words)) return 'controlFlag';
   if (terms.NOTE_TERMS.test(words)) return 'note';

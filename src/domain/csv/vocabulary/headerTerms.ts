@@ -60,6 +60,14 @@ export const GLUCOSE_TERMS = compileTerms(
   'glicemia, azúcar, glicose, açúcar, blodsukker*, 血糖, グルコース',
 );
 
+export const SUGAR_TERMS = compileTerms(
+  'sugar, sugars, сахар, shakar, şeker, zucker, azúcar, açúcar',
+);
+
+export const NUTRIENT_TERMS = compileTerms(
+  'protein*, sodium, fiber, fibre*, белки, oqsil*, eiweiß, protéines',
+);
+
 export const WEIGHT_TERMS = compileTerms(
   'weight, bodyweight, weightkg, weightlb*, wt, body mass, вес, масса тела, vazn*, og‘irlik*, kilo',
   'kilosu, ağırlı*, gewicht, körpergewicht, poids, peso, masse corporelle, kropsvægt, 体重',
@@ -76,7 +84,7 @@ export const NOTE_TERMS = compileTerms(
 );
 
 export const VALUE_TERMS = compileTerms(
-  'value, reading, result, measurement, level, значение, результат, показани*, qiymat*, natija*',
+  'value, values, reading*, result*, measurement, level, значение, результат, показани*, qiymat*, natija*',
   'değer*, sonuç, wert, messwert, ergebnis, valeur, résultat, mesure, valor, resultado, lectura',
   'valore, risultato, leitura, 値, 結果',
 );
@@ -109,7 +117,7 @@ export const CONTROL_TERMS = compileTerms(
 
 export const DERIVED_TERMS = compileTerms(
   'average*, avg, mean, median, target*, goal*, ideal*, limit*, threshold*, change, diff*, delta',
-  'loss, lost, gain*, trend, total, средн*, цел*, норма, разниц*, изменени*, o‘rtacha, maqsad*',
+  'optimal*, standard, desired, previous, loss, lost, gain*, trend, total, средн*, цел*, норма, разниц*, изменени*, o‘rtacha, maqsad*',
   'farq*, ortalama*, hedef*, fark*, *durchschnitt*, mittel*, *ziel*, *grenz*, *änderung, moyen*',
   'objectif*, cible, écart, variation, media, medio, promedio, objetivo, meta, diferen*, variaci*',
   'obiettivo, variazione, variação, alvo, 平均, 目標, 増減, 前日比, 差',

@@ -30,7 +30,7 @@ export function findUnit(text: string): Unit | null {
 /** Returns the unit only when the text has no other word. */
 export function parseUnit(text: string): Unit | null {
   const words = toWords(text);
-  if (words === 'min') return 'bpm';
+  if (words === 'min') return /[/／⁻-]/.test(text) ? 'bpm' : null;
   return UNIT_TERMS.find(([, pattern]) => pattern.exec(words)?.[0] === words)?.[0] ?? null;
 }
 
