@@ -73,7 +73,7 @@ function TableCell({ cell, status, onPress }: TableCellProps): ReactElement {
 /** The days so far, with each session's readings. Renders nothing before the first reading. */
 export function ReadingTable({ plan }: { plan: MonitoringPlan }): ReactElement | null {
   const { t, formatDate } = useFormatter();
-  const { hasLargeText } = useLayout();
+  const { isCompact } = useLayout();
   const now = useNow();
   const grid = useAppSelector((state) => selectPlanGrid(state, plan));
   const [selectedCell, setSelectedCell] = useState<GridCell | null>(null);
@@ -85,7 +85,7 @@ export function ReadingTable({ plan }: { plan: MonitoringPlan }): ReactElement |
       <SectionHeading title={t('monitoring.readings')} caption={t('readings.unit.mmHg')} />
       <ListCard>
         <Row aria-hidden style={styles.row}>
-          {!hasLargeText && <View style={styles.day} />}
+          {!isCompact && <View style={styles.day} />}
           {DAY_PARTS.map((dayPart) => (
             <Row key={dayPart} wraps gap={SPACING.xs} style={styles.columnHeader}>
               <Icon {...DAY_PART_ICONS[dayPart]} size={16} />
@@ -96,8 +96,8 @@ export function ReadingTable({ plan }: { plan: MonitoringPlan }): ReactElement |
           ))}
         </Row>
         {days.map((day) => (
-          <Row key={day.date} wraps={hasLargeText} style={styles.row}>
-            <View style={hasLargeText ? styles.stackedDay : styles.day}>
+          <Row key={day.date} wraps={isCompact} style={styles.row}>
+            <View style={isCompact ? styles.stackedDay : styles.day}>
               <Text variant="bodyStrong">{t('monitoring.day', { day: day.dayNumber })}</Text>
               <Text variant="caption" tone="secondary">
                 {day.dayNumber === 1
