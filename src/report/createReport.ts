@@ -73,7 +73,9 @@ function createPages(
     ...otherSummaryFactories.map((createSummary) => createSummary(OTHER_CHART_HEIGHT_PX)),
     ...tables,
   ];
-  return [overview, details].flatMap((sections) => paginateSections(sections, pageHeightPx));
+  // Page 1 holds only the overview. What does not fit there shares its page with the details.
+  const [firstPage = [], ...overflowPages] = paginateSections(overview, pageHeightPx);
+  return [firstPage, ...paginateSections([...overflowPages.flat(), ...details], pageHeightPx)];
 }
 
 /** Builds the report's HTML in the diary's language and units. Time is linear in the records. */

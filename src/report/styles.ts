@@ -62,8 +62,9 @@ export function renderStyles(context: ReportContext): Markup {
     table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: 0; }
     th, td { padding: ${CELL_PADDING_PX.vertical}px ${CELL_PADDING_PX.horizontal}px;
       text-align: left; vertical-align: top; border-bottom: ${RULE_WIDTH_PX}px solid ${rule}; }
-    th { vertical-align: bottom; background: ${tint}; border-color: ${text}; }
+    th { white-space: pre-line; vertical-align: top; background: ${tint}; border-color: ${text}; }
     tr { page-break-inside: avoid; }
+    .singleLine { white-space: nowrap; }
     .annotated td { border-bottom-color: transparent; }
     .muted td { color: ${mutedText}; }
     .muted .value { ${renderFontDeclarations('axis', context.formatter.language)} }`;

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { markup } from '../markup';
 import type { Markup } from '../markup';
 
@@ -10,10 +12,11 @@ export const CELL_PADDING_PX = { vertical: 2, horizontal: 5 };
 const ROW_INSET_PX = 2 * CELL_PADDING_PX.vertical + RULE_WIDTH_PX;
 
 export interface TableColumn {
+  /** May contain line breaks. */
   title: string;
   weight: number;
   style: TextStyleName;
-  /** Skips the height estimate of the column's cells, whose text is known to fit on one line. */
+  /** For short text. The cells never wrap, so their heights need no estimate. */
   isSingleLine?: boolean;
 }
 
@@ -48,7 +51,7 @@ export function createTable(
         ? TEXT_STYLES[style].lineHeightPx
         : estimateTextHeight(text, style, textWidths[index] ?? 0);
       if (cellHeightPx > heightPx) heightPx = cellHeightPx;
-      return markup`<td class="${style}">${text}</td>`;
+      return markup`<td class="${isSingleLine ? `${style} singleLine` : style}">${text}</td>`;
     });
     return {
       content: markup`<tr class="${className}">${cellContents}</tr>`,
@@ -71,7 +74,7 @@ export function createTable(
       markup`<th class="label" style="width:${widths[index] ?? 0}px">${title}</th>`,
   );
   const headerHeights = columns.map(({ title }, index) =>
-    estimateTextHeight(title, 'label', textWidths[index] ?? 0),
+    sum(title.split('\n'), (line) => estimateTextHeight(line, 'label', textWidths[index] ?? 0)),
   );
   const header = {
     content: markup`<thead><tr>${headerCells}</tr></thead>`,
@@ -84,6 +87,6 @@ export function convertTableToBlock({ heading, header, rows }: Table): Block {
   const body = rows.map((row) => row.content);
   return {
     content: markup`${heading.content}<table>${header.content}<tbody>${body}</tbody></table>`,
-    heightPx: rows.reduce((total, row) => total + row.heightPx, heading.heightPx + header.heightPx),
+    heightPx: sum([heading, header, ...rows], (block) => block.heightPx),
   };
 }

@@ -25,26 +25,41 @@ export const TEXT_STYLES = {
 
 export type TextStyleName = keyof typeof TEXT_STYLES;
 
-/** Advance widths, rounded up over the report's typefaces and the phones' system fonts. */
-const WIDTHS_EM = { space: 0.3, narrow: 0.42, regular: 0.61, capital: 0.74, wide: 1, symbol: 1.3 };
-const NARROW_CHARACTERS = new Set("fijlrtIı.,:;!|'‘’()-·\u00A0");
-const WIDE_CHARACTERS = new Set('mwMWœæŒÆжмфшщыюЖМФШЩЫЮ@%—…');
-/** Armenian, the first script after Cyrillic. */
+/** Advance widths of the wider of DM Sans and IBM Plex Sans at weight 400, rounded up. */
+const CHARACTERS_BY_WIDTH_EM: readonly [number, string][] = [
+  [0.28, "ijlîïíìı'’‘,.\u00A0"],
+  [0.34, 'f·!:;|[]'],
+  [0.4, 'rtIİ()/'],
+  [0.54, 'skvxzşJLгтузсхьэачя“”«»"?'],
+  [0.58, 'aceghnuyäàâãçéèêğñúùüвеёкоблпр-'],
+  [0.7, 'м0–'],
+  [0.84, 'wжфшщыюМ#…'],
+  [1.02, 'mœMWЖФШЩЫЮ@%—'],
+];
+const WIDTH_EM_BY_CHARACTER = new Map(
+  CHARACTERS_BY_WIDTH_EM.flatMap(([widthEm, characters]) =>
+    [...characters].map((character) => [character, widthEm] as const),
+  ),
+);
+/** For the characters that the table omits. `other` covers emoji and further scripts. */
+const WIDTHS_EM = { space: 0.28, lowercase: 0.63, uppercase: 0.76, japanese: 1, other: 1.3 };
+const BOLD_WIDTH_FACTOR = 1.07;
+/** The first character after the Latin, Greek and Cyrillic blocks. */
 const FIRST_OTHER_SCRIPT_CHARACTER = '\u0530';
 const JAPANESE_PATTERN = /[\u3000-\u9FFF\uFF00-\uFFEF]/;
 const BREAKABLE_SPACE_PATTERN = /[ \t\r\n]+/;
 
 function getCharacterWidthEm(character: string): number {
-  if (NARROW_CHARACTERS.has(character)) return WIDTHS_EM.narrow;
-  if (WIDE_CHARACTERS.has(character)) return WIDTHS_EM.wide;
+  const widthEm = WIDTH_EM_BY_CHARACTER.get(character);
+  if (widthEm !== undefined) return widthEm;
   if (character >= FIRST_OTHER_SCRIPT_CHARACTER) {
-    return JAPANESE_PATTERN.test(character) ? WIDTHS_EM.wide : WIDTHS_EM.symbol;
+    return JAPANESE_PATTERN.test(character) ? WIDTHS_EM.japanese : WIDTHS_EM.other;
   }
-  return character === character.toLowerCase() ? WIDTHS_EM.regular : WIDTHS_EM.capital;
+  return character === character.toLowerCase() ? WIDTHS_EM.lowercase : WIDTHS_EM.uppercase;
 }
 
 function estimateLineCount(text: string, lineWidthEm: number): number {
-  if (text.length * WIDTHS_EM.symbol <= lineWidthEm) return 1;
+  if (text.length * WIDTHS_EM.other <= lineWidthEm) return 1;
   let lineCount = 1;
   let usedEm = 0;
   for (const word of text.split(BREAKABLE_SPACE_PATTERN)) {
@@ -57,7 +72,7 @@ function estimateLineCount(text: string, lineWidthEm: number): number {
     usedEm += wordEm;
     // A word that exceeds a line breaks between characters, and the last one may not fit.
     for (; usedEm > lineWidthEm; lineCount += 1) {
-      usedEm -= Math.max(1, lineWidthEm - WIDTHS_EM.symbol);
+      usedEm -= Math.max(1, lineWidthEm - WIDTHS_EM.other);
     }
     usedEm += WIDTHS_EM.space;
   }
@@ -66,6 +81,7 @@ function estimateLineCount(text: string, lineWidthEm: number): number {
 
 /** Errs towards too many lines, which leaves space on a page instead of overfilling it. */
 export function estimateTextHeight(text: string, style: TextStyleName, widthPx: number): number {
-  const { fontSizePx, lineHeightPx } = TEXT_STYLES[style];
-  return estimateLineCount(text, widthPx / fontSizePx) * lineHeightPx;
+  const { fontRole, fontSizePx, lineHeightPx } = TEXT_STYLES[style];
+  const widthFactor = fontRole === 'regular' || fontRole === 'axis' ? 1 : BOLD_WIDTH_FACTOR;
+  return estimateLineCount(text, widthPx / (fontSizePx * widthFactor)) * lineHeightPx;
 }

@@ -5,7 +5,6 @@ import { getLocalDate } from '../../domain/dates/timestamp';
 import { calculateStatistics } from '../../domain/readings/statistics';
 import { METRICS } from '../../domain/readings/types';
 import type { Metric, Reading, ReadingLists } from '../../domain/readings/types';
-import { joinDetails } from '../../i18n/doseText';
 import type { Formatter } from '../../i18n/formatter';
 import { createMetricDefinition } from '../../i18n/metrics/metricDefinition';
 import { MAX_LISTED_READING_COUNT } from '../content';
@@ -41,8 +40,8 @@ function listColumns(
         textByDate.set(date, `${formatValues(mean)} (${dayReadings.length})`);
       }
       return {
-        title: joinDetails([name, label, unit]),
-        weight: metric === 'bloodPressure' ? 12 : 9,
+        title: [name, label, unit].filter(Boolean).join('\n'),
+        weight: metric === 'bloodPressure' ? 11.5 : 10.5,
         style: 'number',
         isSingleLine: true,
         textByDate,

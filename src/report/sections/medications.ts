@@ -82,10 +82,10 @@ export function createMedicineTable(content: ReportContent, context: ReportConte
   return createTable(
     createHeading(title, describeAdherence(content.doses, formatter), widthPx),
     [
-      { title: t('medications.history.medicine'), weight: 23, style: 'strong' },
-      { title: t('medications.editor.dosage'), weight: 14, style: 'body' },
-      { title: t('report.document.schedule'), weight: 32, style: 'body' },
-      { title: t('medications.adherence.title'), weight: 31, style: 'body' },
+      { title: t('medications.history.medicine'), weight: 22, style: 'strong' },
+      { title: t('medications.editor.dosage'), weight: 14, style: 'small' },
+      { title: t('report.document.schedule'), weight: 35, style: 'small' },
+      { title: t('medications.adherence.title'), weight: 29, style: 'small' },
     ],
     listMedicineRows(content, formatter),
     widthPx,

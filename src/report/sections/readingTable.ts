@@ -20,11 +20,11 @@ export function createReadingTable(
     formatter,
   );
   const columns: TableColumn[] = [
-    { title: t('common.date'), weight: 16, style: 'number' },
-    { title: t('common.time'), weight: 12, style: 'number' },
+    { title: t('common.date'), weight: 14.5, style: 'number' },
+    { title: t('common.time'), weight: 11.5, style: 'number' },
     { title: unit || name, weight: 10, style: 'value' },
-    { title: t('report.document.category'), weight: 20, style: 'small' },
-    { title: t('report.document.details'), weight: 42, style: 'small' },
+    { title: t('report.document.category'), weight: 17, style: 'small' },
+    { title: t('report.document.details'), weight: 47, style: 'small' },
   ];
 
   const rows = readings.map((reading) => ({
