@@ -4,8 +4,8 @@ import { openStore } from '../src/store/openStore';
 import { CURRENT_FORMAT } from '../src/store/persistence/format';
 import { createBackup, readBackup, restoreBackup } from '../src/store/thunks/backup';
 
-import { buildDiary } from './fakes/diary';
 import { DEFAULT_TIME } from './fakes/clock';
+import { buildDiary } from './fakes/diary';
 import { createFakeStoreServices, seedStorage } from './fakes/storeServices';
 
 /** The text of a backup that was created on 2027-01-10. */

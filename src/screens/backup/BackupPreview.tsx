@@ -73,6 +73,13 @@ export function BackupPreview({ backup }: { backup: Backup }): ReactElement {
       {damageText && (
         <Notice tone="warning" title={t('backup.missingTitle')} message={damageText} />
       )}
+      {stopped.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="notifications-off"
+          message={t('backup.stoppedNote', { names: formatNames(stopped) })}
+        />
+      )}
       <ListCard>
         {METRICS.map((metric) => (
           <MetricRow key={metric} metric={metric} count={backup[metric].length} />
@@ -85,13 +92,6 @@ export function BackupPreview({ backup }: { backup: Backup }): ReactElement {
           tone="info"
           icon="notifications"
           message={t('backup.remindersNote', { names: formatNames(reminded) })}
-        />
-      )}
-      {stopped.length > 0 && (
-        <Notice
-          tone="warning"
-          icon="notifications-off"
-          message={t('backup.stoppedNote', { names: formatNames(stopped) })}
         />
       )}
       {diary.settings.disclaimerAccepted && <Notice tone="info" message={t('backup.mergeNote')} />}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
@@ -14,6 +13,7 @@ import { DamagedRowsNotice } from '../../components/readings/DamagedRowsNotice';
 import { BackupRefusalError, MAX_BACKUP_MEGABYTES } from '../../domain/backup/types';
 import type { Instant } from '../../domain/dates/timestamp';
 import { hideFlashMessage, showFlashMessage } from '../../hooks/flashMessage';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -46,18 +46,43 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   });
 
   const { save: confirmSaved } = useSave(async (createdAt: Instant) => {
-    setUnconfirmedAt(undefined);
     await dispatch(confirmBackup(createdAt));
     system.playHaptic('success');
     showFlashMessage({ text: t('backup.saved') });
     if (navigation.isFocused()) navigation.goBack();
   });
 
+  useAnnouncement(unconfirmedAt ? t('backup.confirmTitle') : null);
+
   const header = <StackHeader title={t('backup.backUp')} />;
   if (progress !== null) {
     return (
       <Screen header={header}>
         <ProgressState title={t('backup.creating')} progress={progress} />
+      </Screen>
+    );
+  }
+  // Not a dialog: iOS cannot present one while the share sheet is still closing.
+  if (unconfirmedAt) {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <>
+            <Button label={t('backup.confirmSaved')} onPress={() => confirmSaved(unconfirmedAt)} />
+            <Button
+              label={t('backup.confirmNotSaved')}
+              variant="secondary"
+              onPress={() => setUnconfirmedAt(undefined)}
+            />
+          </>
+        }
+      >
+        <EmptyState
+          icon="document-text"
+          title={t('backup.confirmTitle')}
+          message={t('backup.confirmMessage')}
+        />
       </Screen>
     );
   }
@@ -88,16 +113,6 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
           caption={t('backup.privateCaption')}
         />
       </ListCard>
-      {unconfirmedAt && (
-        <ConfirmDialog
-          title={t('backup.confirmTitle')}
-          message={t('backup.confirmMessage')}
-          confirmLabel={t('backup.confirmSaved')}
-          cancelLabel={t('backup.confirmNotSaved')}
-          onConfirm={() => confirmSaved(unconfirmedAt)}
-          onCancel={() => setUnconfirmedAt(undefined)}
-        />
-      )}
     </Screen>
   );
 }

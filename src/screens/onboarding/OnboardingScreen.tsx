@@ -7,6 +7,7 @@ import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/ListCard';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
+import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/layout';
 import { RestoreRow } from '../backup/RestoreRow';
 import { AnalyticsSwitch } from '../settings/AnalyticsSwitch';
@@ -15,20 +16,21 @@ import { LanguageAndUnits } from '../settings/LanguageAndUnits';
 import { useSettingsChange } from '../settings/useSettingsChange';
 
 const LOGO = require('../../../assets/splash.png') as ImageSourcePropType;
-const LOGO_SIZE = 72;
+const LOGO_SIZE = 56;
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const changeSetting = useSettingsChange();
+  const { isCompact } = useLayout();
+  const acceptButton = (
+    <Button
+      label={t('onboarding.accept')}
+      onPress={() => changeSetting('disclaimerAccepted', true)}
+    />
+  );
+  // Where the disclaimer and the analytics switch need scrolling, the button comes after them.
   return (
-    <Screen
-      footer={
-        <Button
-          label={t('onboarding.accept')}
-          onPress={() => changeSetting('disclaimerAccepted', true)}
-        />
-      }
-    >
+    <Screen footer={!isCompact && acceptButton}>
       <View style={styles.welcome}>
         <Image source={LOGO} style={styles.logo} aria-hidden />
         <Text variant="title" isCentered>
@@ -39,16 +41,19 @@ export function OnboardingScreen(): ReactElement {
         </Text>
       </View>
       <Disclaimer />
-      <LanguageAndUnits />
       <ListCard>
         <AnalyticsSwitch />
+      </ListCard>
+      <LanguageAndUnits />
+      <ListCard>
         <RestoreRow />
       </ListCard>
+      {isCompact && acceptButton}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  welcome: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  welcome: { alignItems: 'center', gap: SPACING.xs },
   logo: { height: LOGO_SIZE, width: LOGO_SIZE },
 });

@@ -7,7 +7,7 @@ import { Field } from '../../components/common/Field';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { GLUCOSE_UNITS, LANGUAGES } from '../../domain/settings';
+import { GLUCOSE_UNITS, LANGUAGES, UNIT_SYSTEMS } from '../../domain/settings';
 import { useFormatter } from '../../hooks/useFormatter';
 import { LANGUAGE_NAMES } from '../../i18n/i18n';
 import { SPACING } from '../../theme/layout';
@@ -21,10 +21,10 @@ export function LanguageAndUnits(): ReactElement {
   const changeSetting = useSettingsChange();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 
-  const unitSystemOptions = [
-    { value: 'metric', label: `${t('readings.unit.cm')} · ${t('readings.unit.kg')}` },
-    { value: 'imperial', label: `${t('readings.unit.ft')} · ${t('readings.unit.lb')}` },
-  ] as const;
+  const unitSystemOptions = UNIT_SYSTEMS.map((value) => ({
+    value,
+    label: t(`forms.unitSystem.${value}`),
+  }));
   const glucoseUnitOptions = GLUCOSE_UNITS.map((value) => ({
     value,
     label: t(`readings.unit.${value}`),
@@ -40,22 +40,26 @@ export function LanguageAndUnits(): ReactElement {
           onPress={() => setIsChoosingLanguage(true)}
         />
         <View style={styles.units}>
-          <Field label={t('settings.unitSystem')}>
-            <SegmentedControl
-              label={t('settings.unitSystem')}
-              options={unitSystemOptions}
-              value={unitSystem}
-              onChange={(value) => changeSetting('unitSystem', value)}
-            />
-          </Field>
-          <Field label={t('readings.metric.glucose')}>
-            <SegmentedControl
-              label={t('readings.metric.glucose')}
-              options={glucoseUnitOptions}
-              value={glucoseUnit}
-              onChange={(value) => changeSetting('glucoseUnit', value)}
-            />
-          </Field>
+          <View style={styles.unit}>
+            <Field label={t('settings.unitSystem')}>
+              <SegmentedControl
+                label={t('settings.unitSystem')}
+                options={unitSystemOptions}
+                value={unitSystem}
+                onChange={(value) => changeSetting('unitSystem', value)}
+              />
+            </Field>
+          </View>
+          <View style={styles.unit}>
+            <Field label={t('readings.metric.glucose')}>
+              <SegmentedControl
+                label={t('readings.metric.glucose')}
+                options={glucoseUnitOptions}
+                value={glucoseUnit}
+                onChange={(value) => changeSetting('glucoseUnit', value)}
+              />
+            </Field>
+          </View>
         </View>
       </ListCard>
       {isChoosingLanguage && (
@@ -72,5 +76,6 @@ export function LanguageAndUnits(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  units: { gap: SPACING.md, paddingVertical: SPACING.md },
+  units: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, paddingVertical: SPACING.md },
+  unit: { flexGrow: 1, maxWidth: '100%', minWidth: '45%' },
 });
