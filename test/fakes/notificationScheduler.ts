@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '../../src/domain/dates/localDate';
 import type { ZonedTime } from '../../src/domain/dates/timeZone';
 import { getNextOccurrence } from '../../src/domain/notifications/occurrences';
 import { REQUEST_LIMITS } from '../../src/domain/notifications/types';
@@ -98,14 +99,15 @@ export function createFakeNotificationScheduler({
     return notifications;
   }
 
-  let lastDeliveryCheckMs: number | null = null;
+  /** Alarms are checked once a second, so that a run of calls does not cost requestCount². */
+  let lastCheckedSecond: number | null = null;
 
   /** Runs an operation as the native module would: asynchronously, after due alarms fired. */
   function runNative<TResult>(operation: () => TResult): Promise<TResult> {
     return new Promise((resolve) => {
-      const { epochMs } = clock.getNow();
-      if (epochMs !== lastDeliveryCheckMs) deliverDue();
-      lastDeliveryCheckMs = epochMs;
+      const second = Math.floor(clock.getNow().epochMs / MS_PER_SECOND);
+      if (second !== lastCheckedSecond) deliverDue();
+      lastCheckedSecond = second;
       resolve(operation());
     });
   }

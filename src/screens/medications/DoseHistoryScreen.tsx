@@ -13,6 +13,7 @@ import { ScreenBackground } from '../../components/common/ScreenBackground';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { AdherenceRing } from '../../components/medications/AdherenceRing';
+import { DamagedRowsNotice } from '../../components/readings/DamagedRowsNotice';
 import type { Adherence } from '../../domain/doses/adherence';
 import { createDoseHistory } from '../../domain/doses/history';
 import { useToday } from '../../hooks/useNow';
@@ -76,6 +77,7 @@ export function DoseHistoryScreen({ route }: ScreenProps<'DoseHistory'>): ReactE
           <View style={styles.header}>
             <MedicationFilter medicationId={medicationId} onChange={setMedicationId} />
             <PeriodSelector selection={selection} />
+            <DamagedRowsNotice collections={['doses']} range={range} />
             {days.length > 0 && <AdherenceCard adherence={adherence} />}
           </View>
         }

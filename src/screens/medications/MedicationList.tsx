@@ -43,6 +43,7 @@ function AsNeededControls({ medication }: { medication: Medication }): ReactElem
         variant="secondary"
         size="small"
         onPress={logDose}
+        style={styles.takeButton}
       />
     </Row>
   );
@@ -85,4 +86,5 @@ export function MedicationList({ title, medications }: MedicationListProps): Rea
 
 const styles = StyleSheet.create({
   asNeeded: { paddingBottom: SPACING.md },
+  takeButton: { marginLeft: 'auto' },
 });

@@ -10,6 +10,7 @@ import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
 import { ReminderWarnings } from '../../components/medications/ReminderWarnings';
 import { TimeZoneNotice } from '../../components/medications/TimeZoneNotice';
+import { DamagedRowsNotice } from '../../components/readings/DamagedRowsNotice';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
@@ -46,6 +47,7 @@ export function MedicationsScreen(): ReactElement {
           )
         }
       />
+      <DamagedRowsNotice collections={['medications']} />
       {hasMedications ? (
         <>
           <ReminderWarnings />
