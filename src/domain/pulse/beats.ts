@@ -7,12 +7,14 @@ import type { Peak } from './series';
 import { calculateMedian, detectPeaks } from './series';
 
 /** Relative to the envelope. */
-const MIN_BEAT_HEIGHT_RATIO = 0.4;
+const MIN_BEAT_HEIGHT_RATIO = 0.3;
 /** A peak this much lower than the beat shortly before it is that beat's dicrotic wave. */
-const MAX_DICROTIC_HEIGHT_RATIO = 0.7;
-const MAX_DICROTIC_DELAY = convertToSampleCount(600);
+const MAX_DICROTIC_HEIGHT_RATIO = 0.55;
+const MAX_DICROTIC_DELAY = convertToSampleCount(500);
 /** Of two peaks closer than this share of the period, only the higher is a beat. */
 const MIN_BEAT_SPACING_RATIO = 0.65;
+/** Relative to the median beat. */
+const MIN_EDGE_HEIGHT_RATIO = 0.7;
 /** A peak's time depends on the upstroke before it, so that must be valid too. */
 const UPSTROKE_LENGTH = convertToSampleCount(100);
 /** Shapes are compared this share of the median interval to each side of the peak. */
@@ -50,7 +52,14 @@ export function detectPeriodicBeats({ samples }: PulseWave, period: number): Pea
   for (const peak of peaks.sort((first, second) => second.height - first.height)) {
     if (beats.every(({ index }) => Math.abs(index - peak.index) >= minSpacing)) beats.push(peak);
   }
-  return beats.sort((first, second) => first.index - second.index);
+  // Near either end, the highest peak may belong to a beat that was cut off.
+  const minEdgeHeight = MIN_EDGE_HEIGHT_RATIO * calculateMedian(beats.map(({ height }) => height));
+  return beats
+    .filter(({ index, height }) => {
+      const isAtEdge = Math.min(index, samples.length - index) < minSpacing;
+      return !isAtEdge || height >= minEdgeHeight;
+    })
+    .sort((first, second) => first.index - second.index);
 }
 
 function extractShape(samples: Float64Array, centerIndex: number, radius: number): Float64Array {

@@ -1,5 +1,7 @@
 import { greatest, range } from 'd3-array';
 
+import { clampToRange } from '../numbers';
+
 import { convertToSampleCount, SAMPLE_RATE_HZ } from './filters';
 import type { PulseWave } from './pulseWave';
 import type { Peak } from './series';
@@ -13,6 +15,9 @@ const MIN_PAIR_COUNT = convertToSampleCount(1000);
 const COMPRESSION_GAIN = 1.5;
 /** Keeps the Fisher transform finite. */
 const MAX_CORRELATION = 0.999;
+/** The mean frequency of band-passed sensor noise is at least this. */
+const NOISE_MEAN_FREQUENCY_HZ = 1.7;
+const SMOOTHNESS_DISCOUNT_RANGE = { min: 0.5, max: 1 };
 /** Relative error up to which one lag counts as a multiple of another. */
 const MULTIPLE_TOLERANCE = 0.12;
 /** The share of the best correlation that a fraction of its lag needs to be the period. */
@@ -20,7 +25,7 @@ const MIN_FUNDAMENTAL_RATIO = 0.6;
 /** Above 130 BPM the band-pass weakens the pulse against noise, so a lower share suffices. */
 const FAST_PERIOD = convertToSampleCount(460);
 const MIN_FAST_FUNDAMENTAL_RATIO = 0.3;
-/** Two periods must match this well, and this much better than one, to be a single beat. */
+/** A multiple of a lag must match this well, and this much better than the lag, to replace it. */
 const DICROTIC_TEST = { maxMismatch: 0.3, minMismatchRatio: 3, minMismatchGain: 0.08 };
 /** Half of a 100 BPM period; at higher rates the band-pass removes the dicrotic wave. */
 const MIN_DICROTIC_PERIOD = convertToSampleCount(300);
@@ -51,6 +56,15 @@ function correlateAtLag(samples: Float64Array, lag: number): { value: number; pa
   return { value: pairCount < MIN_PAIR_COUNT ? 0 : (2 * product) / energy, pairCount };
 }
 
+/** 1 minus the correlation at its peak near `lag`, which can lie between samples. */
+function calculateMismatch(samples: Float64Array, lag: number): number {
+  const correlations = Float64Array.from(
+    [-2, -1, 0, 1, 2],
+    (offset) => correlateAtLag(samples, Math.round(lag) + offset).value,
+  );
+  return 1 - Math.max(...correlations, ...detectPeaks(correlations).map(({ height }) => height));
+}
+
 function isMultiple(longer: Peak, shorter: Peak, factor: number): boolean {
   return Math.abs(longer.index / (shorter.index * factor) - 1) < MULTIPLE_TOLERANCE;
 }
@@ -71,27 +85,36 @@ function findFundamental(peaks: Peak[], best: Peak): Peak {
   return fundamental ?? best;
 }
 
-/** A dicrotic wave midway between beats correlates at half the period; this prevents doubling. */
+/** A dicrotic wave can correlate at a half or a third of the period; this prevents doubling. */
 function skipDicroticLag(peaks: Peak[], peak: Peak, wideSamples: Float64Array): Peak {
-  const doubled = peaks.find((candidate) => isMultiple(candidate, peak, 2));
-  if (!doubled || peak.index < MIN_DICROTIC_PERIOD) return peak;
-  const singleMismatch = 1 - correlateAtLag(wideSamples, Math.round(peak.index)).value;
-  const doubledMismatch = 1 - correlateAtLag(wideSamples, Math.round(doubled.index)).value;
-  const isDicrotic =
-    doubledMismatch < DICROTIC_TEST.maxMismatch &&
-    singleMismatch > DICROTIC_TEST.minMismatchRatio * doubledMismatch &&
-    singleMismatch > DICROTIC_TEST.minMismatchGain + doubledMismatch;
-  return isDicrotic ? doubled : peak;
+  if (peak.index < MIN_DICROTIC_PERIOD) return peak;
+  const mismatch = calculateMismatch(wideSamples, peak.index);
+  const wholeBeat = peaks.find((candidate) => {
+    if (!isMultiple(candidate, peak, 2) && !isMultiple(candidate, peak, 3)) return false;
+    const candidateMismatch = calculateMismatch(wideSamples, candidate.index);
+    return (
+      candidateMismatch < DICROTIC_TEST.maxMismatch &&
+      mismatch > DICROTIC_TEST.minMismatchRatio * candidateMismatch &&
+      mismatch > DICROTIC_TEST.minMismatchGain + candidateMismatch
+    );
+  });
+  return wholeBeat ?? peak;
+}
+
+/** A wave without detail, such as slow changes of finger pressure, repeats more often by chance. */
+function calculateSmoothnessDiscount(samples: Float64Array): number {
+  const radiansPerSample = Math.acos(correlateAtLag(samples, 1).value);
+  const meanFrequencyHz = (radiansPerSample * SAMPLE_RATE_HZ) / (2 * Math.PI);
+  return clampToRange((meanFrequencyHz / NOISE_MEAN_FREQUENCY_HZ) ** 2, SMOOTHNESS_DISCOUNT_RANGE);
 }
 
 /** The strongest period of the wave from `startIndex` on, by autocorrelation. */
 export function measurePeriodicity(wave: PulseWave, startIndex: number): Periodicity | null {
   const { samples, wideSamples, envelope, validity } = wave;
-  const compressed = samples
-    .map((sample, index) =>
-      validity[index] ? Math.tanh((COMPRESSION_GAIN * sample) / (envelope[index] ?? 1)) : 0,
-    )
+  const normalized = samples
+    .map((sample, index) => (validity[index] ? sample / (envelope[index] ?? 1) : 0))
     .subarray(startIndex);
+  const compressed = normalized.map((sample) => Math.tanh(COMPRESSION_GAIN * sample));
   const peaks = detectPeaks(
     new Float64Array(MAX_PERIOD + 1).map((_, lag) => correlateAtLag(compressed, lag).value),
   );
@@ -103,5 +126,5 @@ export function measurePeriodicity(wave: PulseWave, startIndex: number): Periodi
   const period = skipDicroticLag(peaks, fundamental, validWideSamples.subarray(startIndex)).index;
   const comparedSec = correlateAtLag(compressed, Math.round(best.index)).pairCount / SAMPLE_RATE_HZ;
   const significance = Math.atanh(Math.min(best.height, MAX_CORRELATION)) * Math.sqrt(comparedSec);
-  return { period, significance };
+  return { period, significance: significance * calculateSmoothnessDiscount(normalized) };
 }

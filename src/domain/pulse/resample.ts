@@ -1,32 +1,34 @@
-import { isWithinRange } from '../numbers';
+import { clampToRange, isWithinRange } from '../numbers';
 
 import { SAMPLE_INTERVAL_MS } from './filters';
-import { calculateMedian } from './series';
 import type { Channel, FrameSample } from './types';
 
 /** A longer time between frames can hide a beat, so it is not interpolated. */
 export const MAX_FRAME_GAP_MS = 200;
 /** A channel mean outside this range is clipped and says nothing about the pulse. */
 export const UNCLIPPED_LEVELS = { min: 0.5, max: 253.5 };
-/** Relative to the median change between frames, at 30 fps. */
-const MIN_SPIKE_RATIO = 1.5;
+/** In frames. Reaches the neighboring beats of a pulse so fast that its tips are one frame long. */
+const SPIKE_CONTEXT_RADIUS = 8;
+const MIN_SPIKE_RATIO = 1.2;
 
-/** Moves each one-frame spike back to the level of its nearer neighbor. */
-function removeSpikes(levels: number[], timesMs: number[]): number[] {
+/**
+ * Moves each one-frame spike back to the level of its nearer neighbor. A spike is larger than
+ * every other change around it; the tip of a beat is not.
+ */
+function removeSpikes(levels: number[]): number[] {
   const changes = levels.map((level, index) => Math.abs(level - (levels[index - 1] ?? level)));
-  const minSpikeHeight = MIN_SPIKE_RATIO * calculateMedian(changes);
   return levels.map((level, index) => {
     const before = levels[index - 1] ?? level;
     const after = levels[index + 1] ?? level;
-    const limitedLevel = Math.min(
-      Math.max(before, after),
-      Math.max(Math.min(before, after), level),
-    );
+    const neighborRange = { min: Math.min(before, after), max: Math.max(before, after) };
+    const limitedLevel = clampToRange(level, neighborRange);
     if (limitedLevel === level) return level;
-    // A real peak rises above its neighbors with the square of the frame spacing.
-    const spacingMs = ((timesMs[index + 1] ?? 0) - (timesMs[index - 1] ?? 0)) / 2;
-    const spacingFactor = Math.max(1, spacingMs / SAMPLE_INTERVAL_MS) ** 2;
-    return Math.abs(level - limitedLevel) > minSpikeHeight * spacingFactor ? limitedLevel : level;
+    const largestNearbyChange = Math.max(
+      ...changes.slice(Math.max(0, index - SPIKE_CONTEXT_RADIUS), index),
+      ...changes.slice(index + 2, index + 2 + SPIKE_CONTEXT_RADIUS),
+    );
+    const isSpike = Math.abs(level - limitedLevel) > MIN_SPIKE_RATIO * largestNearbyChange;
+    return isSpike ? limitedLevel : level;
   });
 }
 
@@ -34,8 +36,7 @@ function removeSpikes(levels: number[], timesMs: number[]): number[] {
 export function resampleChannel(frames: readonly FrameSample[], channel: Channel): Float64Array {
   const startMs = frames[0]?.timestampMs ?? 0;
   const timesMs = frames.map(({ timestampMs }) => timestampMs - startMs);
-  const rawLevels = frames.map((frame) => frame[channel]);
-  const levels = removeSpikes(rawLevels, timesMs);
+  const levels = removeSpikes(frames.map((frame) => frame[channel]));
   const sampleCount = Math.max(0, Math.ceil((timesMs.at(-1) ?? 0) / SAMPLE_INTERVAL_MS));
   let frameIndex = 0;
   return new Float64Array(sampleCount).map((_, sampleIndex) => {

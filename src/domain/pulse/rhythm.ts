@@ -13,14 +13,14 @@ const RATE_WINDOW = convertToSampleCount(RATE_WINDOW_MS);
 
 /** Stricter than the whole check's limit, because the running estimate tests it many times. */
 const MIN_WINDOW_SIGNIFICANCE = 2.6;
-const MIN_WHOLE_CHECK_SIGNIFICANCE = 2.2;
+const MIN_WHOLE_CHECK_SIGNIFICANCE = 2.3;
 /** An interval further from the period than this share holds a missed or a false beat. */
 const PERIOD_TOLERANCE = 0.25;
 const MIN_PERIODIC_INTERVAL_SHARE = 0.6;
 
 const MAX_INTERVAL_SHAPE_ERROR = 0.2;
 /** The median shape error of noise is about 0.4, and lower by chance when beats are few. */
-const MAX_MEDIAN_SHAPE_ERROR = 0.17;
+const MAX_MEDIAN_SHAPE_ERROR = 0.13;
 const MAX_MEDIAN_SHAPE_ERROR_PER_INTERVAL = 0.015;
 const MIN_WELL_FORMED_TIME_SHARE = 0.45;
 /** Below this error, beats are too alike for every second one to be a dicrotic wave. */
@@ -77,7 +77,7 @@ function findPeriodicRhythm(wave: PulseWave): Rhythm | null {
 function findWellFormedRhythm(wave: PulseWave): Rhythm | null {
   const intervals = measureIntervals(wave, detectProminentBeats(wave));
   const trusted = intervals.filter(({ shapeError }) => shapeError <= MAX_INTERVAL_SHAPE_ERROR);
-  const rhythm = createRhythm(wave, intervals, trusted);
+  const rhythm = createRhythm(wave, intervals, intervals);
   const maxShapeError = Math.min(
     MAX_MEDIAN_SHAPE_ERROR,
     MAX_MEDIAN_SHAPE_ERROR_PER_INTERVAL * trusted.length,
