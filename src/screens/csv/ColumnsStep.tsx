@@ -121,7 +121,7 @@ export function ColumnsStep({ tables: initialTables, onDone }: ColumnsStepProps)
           <ListCard>
             {columns.map(
               (column, columnIndex) =>
-                column.sampleCells.length > 0 && (
+                (column.header !== '' || column.sampleCells.length > 0) && (
                   <ColumnRow
                     key={columnIndex}
                     name={getColumnName(column, columnIndex, t)}

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/common/Button';
@@ -36,6 +37,7 @@ export function PreviewStep({ state, csvImport, heightForm }: PreviewStepProps):
   const { t } = useTranslation();
   const [detail, setDetail] = useState<'columns' | 'encoding' | 'skippedRows' | null>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const heightOffset = useRef(0);
   const { file, tables, answers, preview } = state;
   const closeDetail = (): void => setDetail(null);
   const encoding = file.encoding ?? 'utf-8';
@@ -71,7 +73,8 @@ export function PreviewStep({ state, csvImport, heightForm }: PreviewStepProps):
 
   async function saveReadings(): Promise<void> {
     const heightCm = preview.needsHeight ? await submitForm(heightForm) : null;
-    if (preview.needsHeight && heightCm === null) scrollRef.current?.scrollTo({ y: 0 });
+    if (preview.needsHeight && heightCm === null)
+      scrollRef.current?.scrollTo({ y: heightOffset.current });
     else csvImport.save(heightCm);
   }
 
@@ -113,7 +116,11 @@ export function PreviewStep({ state, csvImport, heightForm }: PreviewStepProps):
             answers={answers}
             onChange={(changedAnswers) => csvImport.changePreview({ answers: changedAnswers })}
           />
-          {preview.needsHeight && <HeightQuestion form={heightForm} />}
+          {preview.needsHeight && (
+            <View onLayout={(event) => (heightOffset.current = event.nativeEvent.layout.y)}>
+              <HeightQuestion form={heightForm} />
+            </View>
+          )}
           {!preview.needsAnswers && <PreviewSummary preview={preview} />}
           <SkippedRowsSection
             rows={preview.skippedRows}

@@ -108,6 +108,10 @@ describe('date order', () => {
     expect(firstEntry).toBe('2026-03-14T12:00 70 bpm');
   });
 
+  it('is not settled as year first by one impossible date', async () => {
+    expect((await extractCsv(createFile('14.03.26', '31.02.26'))).needsAnswers).toBe(true);
+  });
+
   it('follows the answer', async () => {
     const entries = await listEntries(createFile('03/04/2026'), { dateOrder: 'monthFirst' });
     expect(entries).toEqual(['2026-03-04T12:00 70 bpm']);

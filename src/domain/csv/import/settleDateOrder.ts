@@ -15,8 +15,9 @@ export function settleDateOrder(
 ): DateOrder | NonNullable<ImportQuestions['dateOrder']> {
   const validOrders = DATE_ORDERS.filter((order) => dates.every((date) => date[order] !== null));
   // Almost any 27.02.26 also reads as year first; a date in the future rules that reading out.
+  // It never wins alone, because one mistyped day, as in 31.02.26, would select it.
   const isYearFirstPossible =
-    validOrders.length === 1 ||
+    validOrders.length > 1 &&
     !dates.some((date) => date.yearFirst !== date.dayFirst && (date.yearFirst ?? '') > today);
   const possibleOrders = validOrders.filter(
     (order) => order !== 'yearFirst' || isYearFirstPossible,
