@@ -11,6 +11,14 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Screen transitions run on the native driver, which Jest lacks: a faded-in screen would stay at
+// opacity 0. With reduced motion the navigator has no transitions.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
+
 // FlashList renders only what fits its measured size, and Jest has no layout.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const getViewport = () => ({ x: 0, y: 0, width: 390, height: 2000 });
