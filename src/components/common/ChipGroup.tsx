@@ -42,5 +42,5 @@ export function ChipGroup<TValue extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  chip: { ...SURFACE_STYLE, borderRadius: MIN_TOUCH_SIZE / 2, paddingHorizontal: SPACING.md - 1 },
+  chip: { ...SURFACE_STYLE, borderRadius: MIN_TOUCH_SIZE / 2, paddingHorizontal: 9 },
 });

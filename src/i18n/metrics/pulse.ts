@@ -5,7 +5,7 @@ import { METRIC_COLORS, STATUS_COLORS } from '../../theme/colors';
 
 import type { MetricDefinitionFactory, Status } from './types';
 
-const PULSE_LEVEL_COLORS: Record<PulseLevel, string> = {
+export const PULSE_LEVEL_COLORS: Record<PulseLevel, string> = {
   low: STATUS_COLORS.low,
   typical: STATUS_COLORS.normal,
   high: STATUS_COLORS.high,

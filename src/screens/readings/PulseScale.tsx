@@ -7,14 +7,14 @@ import type { PulseLevel } from '../../domain/readings/pulse';
 import type { PulseReading } from '../../domain/readings/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Formatter } from '../../i18n/formatter';
-import { STATUS_COLORS } from '../../theme/colors';
+import { PULSE_LEVEL_COLORS } from '../../i18n/metrics/pulse';
 
 import { formatBounds } from './formatBounds';
 
 type TaggedPulse = Pick<PulseReading, 'bpm' | 'tag'>;
 
 const RESTING_LEVELS: readonly PulseLevel[] = ['low', 'typical', 'high'];
-const SCALE_COLORS = [STATUS_COLORS.low, STATUS_COLORS.normal, STATUS_COLORS.high];
+const SCALE_COLORS = RESTING_LEVELS.map((level) => PULSE_LEVEL_COLORS[level]);
 const THRESHOLDS = [TYPICAL_PULSE_RANGE.min, TYPICAL_PULSE_RANGE.max + 1];
 
 function getSelection({ bpm, tag }: TaggedPulse, formatter: Formatter): ScaleSelection {
@@ -24,7 +24,7 @@ function getSelection({ bpm, tag }: TaggedPulse, formatter: Formatter): ScaleSel
   return {
     index,
     label: t(`readings.pulseLevel.${level}`),
-    color: SCALE_COLORS[RESTING_LEVELS.indexOf(level)] ?? STATUS_COLORS.neutral,
+    color: PULSE_LEVEL_COLORS[level],
     boundsText:
       level === 'afterExercise'
         ? t('forms.exercisePulse')
