@@ -44,10 +44,9 @@ export function OnboardingScreen(): ReactElement {
       <ListCard>
         <AnalyticsSwitch />
       </ListCard>
-      <LanguageAndUnits />
-      <ListCard>
+      <LanguageAndUnits>
         <RestoreRow />
-      </ListCard>
+      </LanguageAndUnits>
       {isCompact && acceptButton}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/common/Card';
 import { IconCircle } from '../../components/common/IconCircle';
@@ -11,9 +12,9 @@ import { SPACING } from '../../theme/layout';
 export function Disclaimer(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap={SPACING.md}>
-        <IconCircle name="information" color={STATUS_COLORS.low} />
+        <IconCircle name="information" color={STATUS_COLORS.low} size={28} />
         <Text variant="bodyStrong">{t('settings.disclaimer.title')}</Text>
       </Row>
       <Text tone="secondary">{t('settings.disclaimer.notMedical')}</Text>
@@ -21,3 +22,7 @@ export function Disclaimer(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+});

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceSheet } from '../../components/common/ChoiceSheet';
@@ -9,6 +9,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { GLUCOSE_UNITS, LANGUAGES, UNIT_SYSTEMS } from '../../domain/settings';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { LANGUAGE_NAMES } from '../../i18n/i18n';
 import { SPACING } from '../../theme/layout';
 
@@ -16,8 +17,13 @@ import { useSettingsChange } from './useSettingsChange';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
-export function LanguageAndUnits(): ReactElement {
+/** In points at font scale 1. Two controls share a line where both have this width. */
+const MIN_UNIT_CONTROL_WIDTH = 150;
+
+/** children are further rows of the card. */
+export function LanguageAndUnits({ children }: { children?: ReactNode }): ReactElement {
   const { t, language, unitSystem, glucoseUnit } = useFormatter();
+  const { fontScale } = useLayout();
   const changeSetting = useSettingsChange();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 
@@ -29,6 +35,7 @@ export function LanguageAndUnits(): ReactElement {
     value,
     label: t(`readings.unit.${value}`),
   }));
+  const unitStyle = { flexBasis: MIN_UNIT_CONTROL_WIDTH * fontScale, flexGrow: 1, flexShrink: 1 };
 
   return (
     <>
@@ -40,7 +47,7 @@ export function LanguageAndUnits(): ReactElement {
           onPress={() => setIsChoosingLanguage(true)}
         />
         <View style={styles.units}>
-          <View style={styles.unit}>
+          <View style={unitStyle}>
             <Field label={t('settings.unitSystem')}>
               <SegmentedControl
                 label={t('settings.unitSystem')}
@@ -50,7 +57,7 @@ export function LanguageAndUnits(): ReactElement {
               />
             </Field>
           </View>
-          <View style={styles.unit}>
+          <View style={unitStyle}>
             <Field label={t('readings.metric.glucose')}>
               <SegmentedControl
                 label={t('readings.metric.glucose')}
@@ -61,6 +68,7 @@ export function LanguageAndUnits(): ReactElement {
             </Field>
           </View>
         </View>
+        {children}
       </ListCard>
       {isChoosingLanguage && (
         <ChoiceSheet
@@ -77,5 +85,4 @@ export function LanguageAndUnits(): ReactElement {
 
 const styles = StyleSheet.create({
   units: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, paddingVertical: SPACING.md },
-  unit: { flexGrow: 1, maxWidth: '100%', minWidth: '45%' },
 });
