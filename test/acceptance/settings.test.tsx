@@ -67,8 +67,8 @@ it('applies a language at once, also to a tab that is already open', async () =>
   await press('Deutsch', 'radio');
   await press(t('common.tabs.Home'), 'tab');
 
-  expect(screen.getByText(/^Dienstag/)).toBeVisible();
-  expect(screen.getByRole('button', { name: t('readings.add.bloodPressure') })).toBeVisible();
+  expect(screen.getByText(/^Dienstag/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: t('readings.add.bloodPressure') })).toBeOnTheScreen();
 });
 
 it('applies a glucose unit at once', async () => {
@@ -77,7 +77,7 @@ it('applies a glucose unit at once', async () => {
   await press('mmol/L', 'radio');
   await press('Home', 'tab');
 
-  expect(screen.getByRole('button', { name: /^Glucose, 7\.0 mmol\/L/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Glucose, 7\.0 mmol\/L/ })).toBeOnTheScreen();
 });
 
 it('applies imperial units at once', async () => {
@@ -87,7 +87,7 @@ it('applies imperial units at once', async () => {
   await press('Home', 'tab');
   await press(/^BMI/);
 
-  expect(screen.getByRole('button', { name: /180\.0 lb/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /180\.0 lb/ })).toBeOnTheScreen();
 });
 
 it('keeps a setting unchanged and offers a retry when the write fails', async () => {
@@ -104,12 +104,12 @@ it('keeps a setting unchanged and offers a retry when the write fails', async ()
 
 it('shows the version, the disclaimer and what is collected', async () => {
   await openSettings();
-  expect(screen.getByText('Version 1.0.0')).toBeVisible();
-  expect(screen.getByText(/^This app is not a medical device/)).toBeVisible();
+  expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
+  expect(screen.getByText(/^This app is not a medical device/)).toBeOnTheScreen();
 
   await press('What is and is not collected');
 
-  expect(screen.getByRole('heading', { name: 'Never collected' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Never collected' })).toBeOnTheScreen();
 });
 
 describe('Delete all data', () => {
@@ -131,7 +131,7 @@ describe('Delete all data', () => {
 
     await press('Delete everything');
 
-    expect(screen.getByRole('button', { name: 'I understand' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
     expect(await readStoredReadings(services, 'bloodPressure')).toEqual([]);
   });
 

@@ -42,7 +42,7 @@ import { GLUCOSE_UNITS, HOME_GUIDELINES, LANGUAGES, UNIT_SYSTEMS } from '../sett
 import type { BackupSettings } from './types';
 
 /** Forms apply a limit in the unit entered, so the stored value can lie just outside it. */
-const CONVERSION_TOLERANCE = 0.05;
+const CONVERSION_TOLERANCE = 0.01;
 const MAX_ID_LENGTH = 100;
 
 const ID = z.string().min(1).max(MAX_ID_LENGTH);
