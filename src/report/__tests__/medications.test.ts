@@ -52,7 +52,7 @@ it('lists a deleted medicine that had doses in the range as stopped', () => {
 });
 
 it('totals adherence over all medicines', () => {
-  expect(firstPage).toContain('Doses taken: 60% · 3 taken · 1 skipped · 1 missed');
+  expect(firstPage).toContain('Doses taken: 60% · 3\u00A0taken · 1\u00A0skipped · 1\u00A0missed');
 });
 
 it('counts as-needed doses without a percentage', () => {

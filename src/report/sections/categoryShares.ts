@@ -1,9 +1,8 @@
-import { rollup } from 'd3-array';
-
 import { getDisplayedBPCategory } from '../../domain/readings/bloodPressure';
 import { BP_CATEGORIES, GLUCOSE_RANGES } from '../../domain/readings/types';
 import type { BPReading, GlucoseReading } from '../../domain/readings/types';
 import type { Formatter } from '../../i18n/formatter';
+import { groupItems } from '../groupItems';
 import { createColumns, createGap, createText, stackBlocks } from '../layout/blocks';
 import type { Block } from '../layout/blocks';
 import { markup } from '../markup';
@@ -52,10 +51,10 @@ export function createPressureShares(
   readings: readonly BPReading[],
   context: ReportContext,
 ): Block {
-  const counts = rollup(readings, (group) => group.length, getDisplayedBPCategory);
+  const groups = groupItems(readings, getDisplayedBPCategory);
   const categories = (['low', ...BP_CATEGORIES] as const).map((category) => ({
     label: context.formatter.t(`readings.bpCategory.${category}`),
-    count: counts.get(category) ?? 0,
+    count: groups.get(category)?.length ?? 0,
   }));
   return createShares(categories, readings.length, context);
 }
@@ -65,16 +64,12 @@ export function createGlucoseShares(
   context: ReportContext,
 ): Block {
   const { t } = context.formatter;
-  const counts = rollup(
-    readings,
-    (group) => group.length,
-    (reading) => reading.range,
-  );
+  const groups = groupItems(readings, (reading) => reading.range);
   const categories: CategoryCount[] = GLUCOSE_RANGES.map((range) => ({
     label: t(`readings.glucoseRange.${range}`),
-    count: counts.get(range) ?? 0,
+    count: groups.get(range)?.length ?? 0,
   }));
-  const unclassifiedCount = counts.get(null);
+  const unclassifiedCount = groups.get(null)?.length;
   if (unclassifiedCount)
     categories.push({ label: t('readings.noContext'), count: unclassifiedCount });
   return createShares(categories, readings.length, context);

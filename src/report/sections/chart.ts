@@ -22,6 +22,7 @@ const SERIES_STYLES = [
 ] as const;
 
 const PLOT_INSETS_PX = { left: 30, right: 30, top: 12, bottom: 24 };
+const MAX_LARGE_DOT_COUNT = 40;
 const MARKER_TRACK_HEIGHT_PX = 12;
 const MARKER_HEIGHT_PX = 14;
 /** Room for a label such as `10–12`. */
@@ -60,8 +61,9 @@ function renderAxes(geometry: ChartGeometry, plot: PlotArea, context: ReportCont
 
 function renderSeries({ linePath, bandPath, dots }: SeriesGeometry, seriesIndex: number): Markup {
   const { color, dotFill } = SERIES_STYLES[seriesIndex] ?? SERIES_STYLES[0];
+  const radiusPx = dots.length > MAX_LARGE_DOT_COUNT ? 1.9 : 2.6;
   const circles = dots.map(
-    ({ x, y }) => markup`<circle cx="${x.toFixed(1)}" cy="${y.toFixed(1)}" r="1.9"/>`,
+    ({ x, y }) => markup`<circle cx="${x.toFixed(1)}" cy="${y.toFixed(1)}" r="${radiusPx}"/>`,
   );
   return markup`<path d="${bandPath}" fill="${color}" fill-opacity="0.14"/>
     <g stroke="${color}" stroke-width="1.1" stroke-linejoin="round" fill="${dotFill}">

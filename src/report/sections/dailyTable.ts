@@ -1,7 +1,5 @@
-import { group } from 'd3-array';
-
 import type { LocalDate } from '../../domain/dates/localDate';
-import { getLocalDate } from '../../domain/dates/timestamp';
+import { groupByDate } from '../../domain/readings/queries';
 import { calculateStatistics } from '../../domain/readings/statistics';
 import { METRICS } from '../../domain/readings/types';
 import type { Metric, Reading, ReadingLists } from '../../domain/readings/types';
@@ -35,7 +33,7 @@ function listColumns(
     .filter(({ readings }) => readings.length > 0)
     .map(({ label, readings }) => {
       const textByDate = new Map<LocalDate, string>();
-      for (const [date, dayReadings] of group(readings, (item) => getLocalDate(item.measuredAt))) {
+      for (const { date, readings: dayReadings } of groupByDate(readings)) {
         const mean = calculateStatistics(metric, dayReadings)?.mean ?? [];
         textByDate.set(date, `${formatValues(mean)} (${dayReadings.length})`);
       }

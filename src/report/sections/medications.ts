@@ -1,4 +1,4 @@
-import { group, range as createRange } from 'd3-array';
+import { range as createRange } from 'd3-array';
 
 import { getLocalDate, getToday } from '../../domain/dates/timestamp';
 import { calculateAdherence } from '../../domain/doses/adherence';
@@ -7,6 +7,7 @@ import { formatSchedule, joinDetails } from '../../i18n/doseText';
 import type { Formatter } from '../../i18n/formatter';
 import { describeMedicationChange } from '../../i18n/medicationChange';
 import type { ReportContent } from '../content';
+import { groupItems } from '../groupItems';
 import { createGap, createHeading } from '../layout/blocks';
 import { createTable } from '../layout/table';
 import type { Table, TableColumn, TableRow } from '../layout/table';
@@ -47,7 +48,7 @@ function describeAdherence(doses: readonly DoseLog[], { t, formatPercent }: Form
 
 /** Active medicines, then the paused and deleted ones whose doses count towards the total. */
 function listMedicineRows({ medications, doses }: ReportContent, formatter: Formatter): TableRow[] {
-  const dosesById = group(doses, (dose) => dose.medicationId);
+  const dosesById = groupItems(doses, (dose) => dose.medicationId);
   const activeRows = medications
     .filter((medication) => medication.active)
     .map((medication) => ({

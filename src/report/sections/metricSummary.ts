@@ -56,9 +56,12 @@ function listFigures(
     label,
     values: [text ?? ABSENT_VALUE],
   }));
-  const ranges = series.map((_, index) =>
-    [statistics.min, statistics.max].map((values) => formatValues([values[index] ?? 0])).join('–'),
-  );
+  const ranges = series.map((_, index) => {
+    const bounds = [statistics.min, statistics.max].map((values) =>
+      formatValues([values[index] ?? 0]),
+    );
+    return [...new Set(bounds)].join('–');
+  });
   return [
     { ...average, caption: joinDetails([average.caption ?? null, status?.label ?? null]) },
     ...groups,
