@@ -56,15 +56,13 @@ export function updateRunningEstimate(
 ): RunningEstimate {
   if (validDurationMs < MIN_ANALYSIS_MS) return previous;
   const { estimate, primaryWave } = analyzeFrames(getRecentFrames(frames, RATE_WINDOW_MS));
-  const isRateDue = validDurationMs >= WEAK_SIGNAL_DELAY_MS;
-  // Early on, a poor estimate rests on two or three uneven intervals.
-  const candidateBpm = estimate && (isRateDue || estimate.quality !== 'poor') ? estimate.bpm : null;
+  const candidateBpm = estimate?.bpm ?? null;
   const isConfirmed = isInAgreement(candidateBpm, previous.candidateBpm);
   const heldBpm = validDurationMs - previous.confirmedAtMs <= HOLD_MS ? previous.bpm : null;
   const bpm = isConfirmed ? candidateBpm : heldBpm;
   return {
     bpm,
-    hint: getSignalHint(primaryWave, isRateDue && bpm === null),
+    hint: getSignalHint(primaryWave, bpm === null && validDurationMs >= WEAK_SIGNAL_DELAY_MS),
     candidateBpm,
     confirmedAtMs: isConfirmed ? validDurationMs : previous.confirmedAtMs,
   };
