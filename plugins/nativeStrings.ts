@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Language } from '../src/domain/settings';
@@ -12,7 +12,6 @@ export interface NativeStrings {
 }
 
 export function readNativeStrings(language: Language): NativeStrings {
-  const filePath = path.join(LOCALES_DIRECTORY, language, 'native.json');
-  if (language !== 'en' && !existsSync(filePath)) return readNativeStrings('en');
-  return JSON.parse(readFileSync(filePath, 'utf8')) as NativeStrings;
+  const text = readFileSync(path.join(LOCALES_DIRECTORY, `${language}.json`), 'utf8');
+  return (JSON.parse(text) as { native: NativeStrings }).native;
 }

@@ -25,7 +25,7 @@ import { roundHalfUp } from '../domain/numbers';
 import type { DeviceLocale, GlucoseUnit, Language, Settings, UnitSystem } from '../domain/settings';
 
 import { getTranslator } from './i18n';
-import type { en } from './locales/english';
+import type en from './locales/en.json';
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enUS, ru, uz, tr, de, fr, es, it, pt, ja };
 

@@ -6,7 +6,16 @@ import type { i18n as I18n, TFunction } from 'i18next';
 
 import type { Language } from '../domain/settings';
 
-import { en } from './locales/english';
+import de from './locales/de.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import it from './locales/it.json';
+import ja from './locales/ja.json';
+import pt from './locales/pt.json';
+import ru from './locales/ru.json';
+import tr from './locales/tr.json';
+import uz from './locales/uz.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -28,6 +37,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   ja: '日本語',
 };
 
+const STRINGS: Record<Language, object> = { en, ru, uz, tr, de, fr, es, it, pt, ja };
+
 const instanceByLanguage = new Map<Language, I18n>();
 
 function createI18n(language: Language): I18n {
@@ -35,7 +46,7 @@ function createI18n(language: Language): I18n {
   void instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: { en: { translation: en }, [language]: { translation: STRINGS[language] } },
     initAsync: false,
     // React escapes its own text, and the report escapes when it writes HTML.
     interpolation: { escapeValue: false },

@@ -76,3 +76,27 @@ describe('describeWeeklyChange', () => {
     expect(describeWeeklyChange(mean, previousMean, definition, formatter)).toBe(expected);
   });
 });
+
+describe('in another language than the phone', () => {
+  it("uses that language's decimal separator", () => {
+    expect(createTestFormatter({ language: 'de' }).formatNumber(5.6, 1)).toBe('5,6');
+  });
+
+  it.each([
+    ['de', 'Dienstag, 12. Januar'],
+    ['ru', 'вторник, 12 января'],
+    ['ja', '1月12日(火)'],
+  ])('writes the day heading in %s', (language, expected) => {
+    expect(createTestFormatter({ language }).formatDayHeading(TODAY, TODAY)).toBe(expected);
+  });
+
+  it.each([
+    [1, '1 день назад'],
+    [3, '3 дня назад'],
+    [11, '11 дней назад'],
+  ])('picks the Russian plural form for %d days', (dayCount, expected) => {
+    expect(createTestFormatter({ language: 'ru' }).formatElapsed(dayCount * 86_400_000)).toBe(
+      expected,
+    );
+  });
+});
