@@ -44,6 +44,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // Lets dose reminders through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { NSCameraUsageDescription: englishStrings.cameraPermission },
   },
   android: {

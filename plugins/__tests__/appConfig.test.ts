@@ -130,8 +130,10 @@ describe('iOS', () => {
     expect(keys.sort()).toEqual(['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
   });
 
-  it('has no entitlements', () => {
-    expect(ios.entitlements).toEqual({});
+  it('has only the entitlement for time-sensitive reminders', () => {
+    expect(ios.entitlements).toEqual({
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    });
   });
 
   it('has no background modes', () => {
