@@ -1,12 +1,12 @@
 import { extractEntries } from '../src/domain/csv/import/extractEntries';
 import type { ImportEntry, ImportQuestions, SkippedRow } from '../src/domain/csv/import/types';
-import { ignoreProgress } from '../src/domain/csv/progress';
 import { isTableReadable, readCsvFile } from '../src/domain/csv/table/readCsvFile';
 import { CsvRefusalError, MAX_CSV_BYTES, MAX_CSV_ROW_COUNT } from '../src/domain/csv/table/refusal';
 import type { CsvRefusalReason } from '../src/domain/csv/table/refusal';
 import { getEpochMs, toInstant } from '../src/domain/dates/timestamp';
 import { getTimeZone } from '../src/domain/dates/timeZone';
 import { roundHalfUp } from '../src/domain/numbers';
+import { ignoreProgress } from '../src/domain/progress';
 
 export interface ImportListing {
   entries: object[];

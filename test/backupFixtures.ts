@@ -1,5 +1,5 @@
 import { serializeBackup } from '../src/domain/backup/serializeBackup';
-import { ignoreProgress } from '../src/domain/csv/progress';
+import { ignoreProgress } from '../src/domain/progress';
 import { openStore } from '../src/store/openStore';
 import { CURRENT_FORMAT } from '../src/store/persistence/format';
 import { createBackup, readBackup, restoreBackup } from '../src/store/thunks/backup';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
+import { MIN_TOUCH_SIZE } from '../../theme/layout';
 
 import { SURFACE_STYLE } from './Card';
 import { OptionButton } from './OptionButton';

@@ -1,7 +1,5 @@
 import { sum } from 'd3-array';
 
-import { scaleProgress } from '../csv/progress';
-import type { ProgressListener } from '../csv/progress';
 import { getEpochMs, toInstant } from '../dates/timestamp';
 import type { ZonedTime } from '../dates/timeZone';
 import { PARTITIONED_COLLECTIONS } from '../diary';
@@ -11,6 +9,8 @@ import { isAnswered, isOverdue, isUpcoming } from '../doses/status';
 import { reconcileDoses } from '../doses/synchronization';
 import type { DoseLog, Medication } from '../doses/types';
 import type { Partitions } from '../partitions';
+import type { ProgressListener } from '../progress';
+import { scaleProgress } from '../progress';
 import { READING_SCHEME } from '../readings/partitionScheme';
 import type { ReadingBase } from '../readings/types';
 import type { Settings } from '../settings';

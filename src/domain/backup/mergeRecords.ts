@@ -1,10 +1,10 @@
 import { group, sort } from 'd3-array';
 
-import { forEachInChunks, scaleProgress } from '../csv/progress';
-import type { ProgressListener } from '../csv/progress';
 import type { Instant } from '../dates/timestamp';
 import { changePartitions, getPartitionKey } from '../partitions';
 import type { PartitionScheme, Partitions } from '../partitions';
+import type { ProgressListener } from '../progress';
+import { forEachInChunks, scaleProgress } from '../progress';
 
 interface Identified {
   id: string;

@@ -2,9 +2,9 @@ import { utf8toString } from '@exodus/bytes/utf8.js';
 import { sum } from 'd3-array';
 import { z } from 'zod';
 
-import { forEachChunk } from '../csv/progress';
-import type { ProgressListener } from '../csv/progress';
 import type { Diary } from '../diary';
+import { forEachChunk } from '../progress';
+import type { ProgressListener } from '../progress';
 
 import {
   BACKUP_SETTINGS,

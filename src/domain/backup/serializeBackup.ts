@@ -1,10 +1,10 @@
 import { sum } from 'd3-array';
 
-import type { ProgressListener } from '../csv/progress';
 import type { Instant } from '../dates/timestamp';
 import { PARTITIONED_COLLECTIONS } from '../diary';
 import type { Diary } from '../diary';
 import { listPartitionKeys } from '../partitions';
+import type { ProgressListener } from '../progress';
 
 import { assertBackupSize, MAX_BACKUP_BYTES } from './types';
 

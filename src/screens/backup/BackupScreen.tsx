@@ -17,9 +17,9 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTaskProgress } from '../../hooks/useTaskProgress';
 import type { ScreenProps } from '../../navigation/routes';
 import { confirmBackup, createBackup } from '../../store/thunks/backup';
-import { useTaskProgress } from '../csv/useTaskProgress';
 
 import { useLastBackupText } from './useLastBackupText';
 

@@ -6,9 +6,9 @@ import type { PartitionKey } from '../../domain/partitions';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTaskProgress } from '../../hooks/useTaskProgress';
 import { RowSizeError } from '../../store/persistence/errors';
 import { readBackup, restoreBackup } from '../../store/thunks/backup';
-import { useTaskProgress } from '../csv/useTaskProgress';
 
 export type Refusal =
   | { reason: BackupRefusalReason | 'unreadable' }

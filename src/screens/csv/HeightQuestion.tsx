@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { defineHeightInputs } from '../../components/readings/bmiInputs';
 import { NumberInputGroup } from '../../components/readings/NumberInputGroup';
 import { useFormatter } from '../../hooks/useFormatter';
-import { defineHeightInputs } from '../readings/bmiInputs';
 
 import { QuestionCard } from './Questions';
 import type { HeightForm } from './useHeightForm';

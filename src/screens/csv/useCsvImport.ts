@@ -2,8 +2,6 @@ import { useState } from 'react';
 
 import type { ImportPreview } from '../../domain/csv/import/createPreview';
 import type { ImportAnswers } from '../../domain/csv/import/types';
-import { scaleProgress } from '../../domain/csv/progress';
-import type { ProgressListener } from '../../domain/csv/progress';
 import type { TextEncoding } from '../../domain/csv/table/decodeText';
 import { readCsvFile } from '../../domain/csv/table/readCsvFile';
 import { CsvRefusalError, MAX_CSV_BYTES } from '../../domain/csv/table/refusal';
@@ -11,13 +9,14 @@ import type { CsvRefusalReason } from '../../domain/csv/table/refusal';
 import type { CsvTable } from '../../domain/csv/table/types';
 import type { ImportRecord } from '../../domain/diary';
 import type { PartitionKey } from '../../domain/partitions';
+import type { ProgressListener } from '../../domain/progress';
+import { scaleProgress } from '../../domain/progress';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTaskProgress } from '../../hooks/useTaskProgress';
 import { RowSizeError } from '../../store/persistence/errors';
 import { importCsvEntries, previewCsvImport } from '../../store/thunks/csvImport';
-
-import { useTaskProgress } from './useTaskProgress';
 
 export interface CsvFile {
   name: string;

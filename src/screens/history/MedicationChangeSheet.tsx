@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -14,7 +15,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useMetricDefinition } from '../../hooks/useMetricDefinition';
 import { useAppSelector } from '../../hooks/useStore';
 import { describeMedicationChange } from '../../i18n/medicationChange';
-import { StyleSheet, View } from 'react-native';
+
+const SIDES = ['before', 'after'] as const;
 
 function ChangeCard({ change }: { change: MedicationChange }): ReactElement {
   const { t, formatDate } = useFormatter();
@@ -34,7 +36,7 @@ function ChangeCard({ change }: { change: MedicationChange }): ReactElement {
       <Divider />
       {means ? (
         <Row wraps>
-          {(['before', 'after'] as const).map((side) => (
+          {SIDES.map((side) => (
             <View key={side} accessible style={styles.side}>
               <Text variant="captionStrong" tone="secondary">
                 {t(`history.changes.${side}`)}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { defineHeightInputs, defineWeightInput } from '../../components/readings/bmiInputs';
 import { NumberInputGroup } from '../../components/readings/NumberInputGroup';
 import { changeBmiUnits, createBmiSchema, getBmiValues } from '../../domain/readings/forms/bmiForm';
 import type { BmiBaseline } from '../../domain/readings/forms/bmiForm';
@@ -14,7 +15,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useAppSelector } from '../../hooks/useStore';
 
-import { defineHeightInputs, defineWeightInput } from './bmiInputs';
 import { BmiScale } from './BmiScale';
 import { ReadingForm } from './ReadingForm';
 

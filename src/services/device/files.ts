@@ -42,7 +42,8 @@ async function pickFile(): Promise<PickedFile | null> {
 async function shareTextFile({ name, mimeType, chunks }: TextFile): Promise<void> {
   const file = prepareExportFile(name);
   file.create();
-  for (const chunk of chunks) file.write(chunk, { append: true });
+  // Bytes are written as they are; a native string conversion may drop a byte order mark.
+  for (const chunk of chunks) file.write(new TextEncoder().encode(chunk), { append: true });
   await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
 }
 

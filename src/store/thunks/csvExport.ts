@@ -1,8 +1,8 @@
 import { exportDoses } from '../../domain/csv/export/exportDoses';
 import { exportReadings } from '../../domain/csv/export/exportReadings';
-import type { ProgressListener } from '../../domain/csv/progress';
 import { getToday } from '../../domain/dates/timestamp';
 import type { DoseLog } from '../../domain/doses/types';
+import type { ProgressListener } from '../../domain/progress';
 import type { Reading } from '../../domain/readings/types';
 import { getTranslator } from '../../i18n/i18n';
 import type { AppThunk } from '../types';

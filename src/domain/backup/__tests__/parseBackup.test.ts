@@ -5,7 +5,7 @@ import {
   buildGlucoseReading,
 } from '../../../../test/fakes/readings';
 import FIXTURE from '../../../../test/fixtures/backup-v1.json';
-import { ignoreProgress } from '../../csv/progress';
+import { ignoreProgress } from '../../progress';
 import { parseBackup } from '../parseBackup';
 
 const FORMAT = { version: 1, migrate: (diary) => diary };

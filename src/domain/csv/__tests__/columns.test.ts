@@ -1,5 +1,5 @@
+import { ignoreProgress } from '../../progress';
 import { extractEntries } from '../import/extractEntries';
-import { ignoreProgress } from '../progress';
 
 import { extractCsv, listEntries, NOW, readTables } from './importCsv';
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { ignoreProgress } from '../../progress';
 import { classifyBloodPressure } from '../../readings/bloodPressure';
 import { calculateBmi, classifyBmi } from '../../readings/bmi';
 import { classifyGlucose } from '../../readings/glucose';
@@ -8,7 +9,6 @@ import { GLUCOSE_UNITS, LANGUAGES, UNIT_SYSTEMS } from '../../settings';
 import { exportDoses } from '../export/exportDoses';
 import { exportReadings } from '../export/exportReadings';
 import { removeDuplicates } from '../import/removeDuplicates';
-import { ignoreProgress } from '../progress';
 
 import { extractCsv, importReadings, toPartitions } from './importCsv';
 

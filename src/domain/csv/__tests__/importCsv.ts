@@ -1,11 +1,11 @@
 import { getTimeZone } from '../../dates/timeZone';
 import { changePartitions } from '../../partitions';
+import { ignoreProgress } from '../../progress';
 import { READING_SCHEME } from '../../readings/partitionScheme';
 import { METRICS } from '../../readings/types';
 import { createReadings } from '../import/createReadings';
 import { extractEntries } from '../import/extractEntries';
 import { removeDuplicates } from '../import/removeDuplicates';
-import { ignoreProgress } from '../progress';
 import { readCsvFile } from '../table/readCsvFile';
 
 export const NOW = {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { ignoreProgress } from '../../progress';
 import { extractEntries } from '../import/extractEntries';
-import { ignoreProgress } from '../progress';
 import { readCsvFile } from '../table/readCsvFile';
 import { CsvRefusalError } from '../table/refusal';
 

@@ -1,6 +1,6 @@
 import { getTimeZone } from '../../dates/timeZone';
+import { ignoreProgress } from '../../progress';
 import { removeDuplicates } from '../import/removeDuplicates';
-import { ignoreProgress } from '../progress';
 
 import { extractCsv, importReadings, NOW, toPartitions } from './importCsv';
 

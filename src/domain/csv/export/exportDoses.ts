@@ -1,6 +1,6 @@
 import { getLocalDate, getLocalTime } from '../../dates/timestamp';
 import type { DoseLog, DoseStatus } from '../../doses/types';
-import type { ProgressListener } from '../progress';
+import type { ProgressListener } from '../../progress';
 
 import { formatCsv } from './formatCsv';
 import type { CsvColumn } from './formatCsv';

@@ -1,6 +1,7 @@
 import { getLocalDate } from '../../dates/timestamp';
 import { roundHalfUp } from '../../numbers';
 import { sortRecords } from '../../partitions';
+import type { ProgressListener } from '../../progress';
 import { convertToPounds } from '../../readings/bmi';
 import { convertFromMgDl } from '../../readings/glucose';
 import { READING_SCHEME } from '../../readings/partitionScheme';
@@ -12,7 +13,6 @@ import type {
   Reading,
 } from '../../readings/types';
 import type { Settings } from '../../settings';
-import type { ProgressListener } from '../progress';
 import { getExportLabel } from '../vocabulary/exportLabels';
 import type { ExportLabelKey } from '../vocabulary/exportLabels';
 

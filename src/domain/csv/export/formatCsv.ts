@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
+import { forEachChunk } from '../../progress';
+import type { ProgressListener } from '../../progress';
 import { ESCAPED_TEXT_PATTERN } from '../formulaEscape';
-import { forEachChunk } from '../progress';
-import type { ProgressListener } from '../progress';
 
 export type CsvCell = string | number | null;
 

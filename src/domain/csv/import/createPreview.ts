@@ -3,9 +3,9 @@ import type { ZonedTime } from '../../dates/timeZone';
 import type { ReadingPartitions } from '../../diary';
 import { getPartitionKey } from '../../partitions';
 import type { PartitionKey } from '../../partitions';
+import { forEachInChunks, scaleProgress } from '../../progress';
+import type { ProgressListener } from '../../progress';
 import type { Metric } from '../../readings/types';
-import { forEachInChunks, scaleProgress } from '../progress';
-import type { ProgressListener } from '../progress';
 import type { CsvTable } from '../table/types';
 
 import { extractEntries } from './extractEntries';

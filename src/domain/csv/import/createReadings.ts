@@ -1,10 +1,10 @@
 import type { Instant } from '../../dates/timestamp';
+import { forEachInChunks } from '../../progress';
+import type { ProgressListener } from '../../progress';
 import { classifyBloodPressure } from '../../readings/bloodPressure';
 import { calculateBmi, classifyBmi } from '../../readings/bmi';
 import { classifyGlucose } from '../../readings/glucose';
 import type { Metric, ReadingByMetric, ReadingLists } from '../../readings/types';
-import { forEachInChunks } from '../progress';
-import type { ProgressListener } from '../progress';
 
 import type { ImportEntry } from './types';
 

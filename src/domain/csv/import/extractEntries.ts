@@ -1,9 +1,9 @@
 import { getEpochMs, getToday } from '../../dates/timestamp';
 import type { ZonedTime } from '../../dates/timeZone';
+import { forEachInChunks, scaleProgress } from '../../progress';
+import type { ProgressListener } from '../../progress';
 import { MAX_NOTE_LENGTH } from '../../readings/types';
 import type { DateCandidates, DateOrder } from '../cells/calendarDate';
-import { forEachInChunks, scaleProgress } from '../progress';
-import type { ProgressListener } from '../progress';
 import type { CsvTable } from '../table/types';
 
 import { convertValues, inferGlucoseUnit } from './convertValues';

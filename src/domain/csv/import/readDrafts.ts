@@ -1,3 +1,5 @@
+import { forEachInChunks } from '../../progress';
+import type { ProgressListener } from '../../progress';
 import { createDateTimeParser } from '../cells/dateTime';
 import type { DateTimeParser, ParsedDateTime } from '../cells/dateTime';
 import { isEmptyCell } from '../cells/emptyCell';
@@ -5,8 +7,6 @@ import { detectNumericTimeStyle, isMeridiemCell, parseTimeCell } from '../cells/
 import type { ParsedTime } from '../cells/time';
 import { unescapeFormula } from '../formulaEscape';
 import { memoizeByText } from '../memoizeByText';
-import { forEachInChunks } from '../progress';
-import type { ProgressListener } from '../progress';
 import type { CsvRow, CsvTable } from '../table/types';
 import { DERIVED_TERMS, UTC_TERMS } from '../vocabulary/headerTerms';
 import { toWords } from '../vocabulary/terms';

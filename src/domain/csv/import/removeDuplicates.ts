@@ -5,11 +5,11 @@ import type { Timestamp } from '../../dates/timestamp';
 import type { ReadingPartitions } from '../../diary';
 import { roundHalfUp } from '../../numbers';
 import { getRecordsInRange } from '../../partitions';
+import { forEachInChunks, scaleProgress } from '../../progress';
+import type { ProgressListener } from '../../progress';
 import { READING_SCHEME } from '../../readings/partitionScheme';
 import { METRICS } from '../../readings/types';
 import type { Reading } from '../../readings/types';
-import { forEachInChunks, scaleProgress } from '../progress';
-import type { ProgressListener } from '../progress';
 
 import type { EntryValues, ImportEntry } from './types';
 

@@ -1,7 +1,7 @@
+import { ignoreProgress } from '../../progress';
 import { createDateTimeParser } from '../cells/dateTime';
 import type { DateTimeParser } from '../cells/dateTime';
 import { isPressureCell, isQuantityCell } from '../cells/quantity';
-import { ignoreProgress } from '../progress';
 
 import { classifyHeader } from './classifyHeader';
 import { parseRows } from './parseRows';

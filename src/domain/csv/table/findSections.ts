@@ -1,9 +1,9 @@
+import { forEachInChunks } from '../../progress';
+import type { ProgressListener } from '../../progress';
 import { createDateTimeParser } from '../cells/dateTime';
 import { isEmptyCell } from '../cells/emptyCell';
 import { isPressureCell, isQuantityCell } from '../cells/quantity';
 import { memoizeByText } from '../memoizeByText';
-import { forEachInChunks } from '../progress';
-import type { ProgressListener } from '../progress';
 import { DERIVED_TERMS } from '../vocabulary/headerTerms';
 import { parseMealContext } from '../vocabulary/mealTerms';
 import { toWords } from '../vocabulary/terms';

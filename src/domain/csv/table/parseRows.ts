@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import type { ProgressListener } from '../progress';
+import type { ProgressListener } from '../../progress';
 
 import { CsvRefusalError, MAX_CSV_ROW_COUNT } from './refusal';
 import type { CsvRow } from './types';

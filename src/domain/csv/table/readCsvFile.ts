@@ -1,5 +1,5 @@
-import { scaleProgress } from '../progress';
-import type { ProgressListener } from '../progress';
+import { scaleProgress } from '../../progress';
+import type { ProgressListener } from '../../progress';
 
 import { decodeText } from './decodeText';
 import type { TextEncoding } from './decodeText';

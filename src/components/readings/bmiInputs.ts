@@ -1,10 +1,11 @@
-import type { NumberInputDefinition } from '../../components/readings/NumberInputGroup';
 import { FEET_LIMITS, HEIGHT_UNITS, WEIGHT_UNITS } from '../../domain/readings/forms/bmiForm';
 import type { BmiValues } from '../../domain/readings/forms/bmiForm';
 import { INPUT_ERRORS } from '../../domain/readings/forms/numberInput';
 import type { UnitSystem } from '../../domain/settings';
 import type { Formatter } from '../../i18n/formatter';
 import { formatHeight } from '../../i18n/metrics/bmi';
+
+import type { NumberInputDefinition } from './NumberInputGroup';
 
 type BmiInput = NumberInputDefinition<BmiValues>;
 

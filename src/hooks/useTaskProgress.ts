@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { ProgressListener } from '../../domain/csv/progress';
+import type { ProgressListener } from '../domain/progress';
 
 /** The longest that a task holds the JavaScript thread, give or take one chunk. */
 const TIME_SLICE_MS = 40;
