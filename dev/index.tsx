@@ -3,12 +3,16 @@ import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../src/App';
 
 import { BrowserFrame } from './BrowserFrame';
 import { createPreview } from './createPreview';
 import type { Preview } from './createPreview';
+
+// The default on phones. Without it, a browser keeps covered screens focusable.
+enableScreens();
 
 const previewPromise = createPreview();
 

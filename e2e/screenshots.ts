@@ -1,5 +1,6 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
+import { listLayoutFaults } from './support/layoutFaults';
 import { loadScenes, showScene } from './support/scenes';
 
 const PHONE = { width: 390, height: 844 };
@@ -20,6 +21,8 @@ for (const variant of VARIANTS) {
       await page.setViewportSize(variant.viewport);
       await showScene(page, scene, variant.options);
       await page.screenshot({ path: `screenshots/${fileName}.png` });
+
+      expect(await page.evaluate(listLayoutFaults)).toEqual([]);
     });
   }
 }

@@ -5,6 +5,7 @@ import type { ControlsProps } from './controls';
 import { DiaryControls } from './DiaryControls';
 import { FileControls } from './FileControls';
 import { NotificationControls } from './NotificationControls';
+import { ReportControls } from './ReportControls';
 
 const PANEL_CSS = `
   .panel { position: absolute; left: 100%; top: 0; bottom: 0; width: 350px; margin-left: 32px;
@@ -26,6 +27,7 @@ export function ControlPanel({ fakes }: ControlsProps): ReactElement {
       <CameraControls fakes={fakes} />
       <NotificationControls fakes={fakes} />
       <FileControls fakes={fakes} />
+      <ReportControls fakes={fakes} />
     </aside>
   );
 }

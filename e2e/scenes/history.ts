@@ -1,8 +1,8 @@
 import type { Metric } from '../../src/domain/readings/types';
 import { buildBPReading } from '../../test/fakes/readings';
+import { openHistory } from '../support/history';
 import type { PreviewPage } from '../support/preview';
 import type { Scene } from '../support/scenes';
-import { openHistory } from '../support/history';
 
 const SAMPLE = { sample: 'sample' } as const;
 
