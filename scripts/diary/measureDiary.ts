@@ -2,7 +2,8 @@
 import { openFixture, storeHeavyDiary, waitUntilIdle } from './fixture';
 import type { StoredFixture } from './fixture';
 import { OPERATIONS } from './operations';
-import { collectGarbage } from './timing';
+import type { Operation } from './operations';
+import { collectGarbage, measureMediansMs } from './timing';
 
 export interface Timing {
   operation: string;
@@ -36,24 +37,39 @@ async function measureSize({
   return { recordCount: partitions.flat().length, heapBytes };
 }
 
+async function measureOperation(
+  { name, sampleCount, prepare, prepareBaseline }: Operation,
+  fixtures: readonly StoredFixture[],
+): Promise<Timing[]> {
+  async function measureAllSizes(prepareSamples: Operation['prepare']): Promise<number[]> {
+    const factories = [];
+    for (const stored of fixtures)
+      factories.push(await prepareSamples(await openFixture(stored.rows), stored));
+    return measureMediansMs(sampleCount, factories);
+  }
+
+  const durationsMs = await measureAllSizes(prepare);
+  const baselinesMs = prepareBaseline ? await measureAllSizes(prepareBaseline) : [];
+  return YEAR_COUNTS.map((yearCount, index) => ({
+    operation: name,
+    yearCount,
+    durationMs: durationsMs[index] ?? NaN,
+    baselineMs: baselinesMs[index] ?? null,
+  }));
+}
+
 async function measureDiary(): Promise<DiaryBenchmark> {
   const benchmark: DiaryBenchmark = { timings: [], sizes: [] };
-  const fixtures = [];
+  const fixtures: StoredFixture[] = [];
   // Heap use comes first, while no operation has left objects for the collector to release.
   for (const yearCount of YEAR_COUNTS) {
     const stored = await storeHeavyDiary(yearCount);
     await waitUntilIdle();
     benchmark.sizes.push({ yearCount, ...(await measureSize(stored)) });
-    fixtures.push({ yearCount, stored });
+    fixtures.push(stored);
   }
-  for (const { yearCount, stored } of fixtures) {
-    for (const { name, measure, measureBaseline } of OPERATIONS) {
-      const opened = await openFixture(stored.rows);
-      const durationMs = await measure(opened, stored);
-      const baselineMs = (await measureBaseline?.(opened, stored)) ?? null;
-      benchmark.timings.push({ operation: name, yearCount, durationMs, baselineMs });
-    }
-  }
+  for (const operation of OPERATIONS)
+    benchmark.timings.push(...(await measureOperation(operation, fixtures)));
   return benchmark;
 }
 

@@ -18,176 +18,173 @@ import { shareReadingsCsv } from '../../src/store/thunks/csvExport';
 import { importCsvEntries, previewCsvImport } from '../../src/store/thunks/csvImport';
 import { saveReading } from '../../src/store/thunks/readings';
 import { synchronizeDoses } from '../../src/store/thunks/synchronizeDoses';
-import type { RootState } from '../../src/store/types';
+import type { AppStore, RootState } from '../../src/store/types';
 import { buildBPReading } from '../../test/fakes/readings';
 
 import { openBaselineStore } from './baseline';
 import { openFixture, waitUntilIdle } from './fixture';
 import type { OpenedFixture, StoredFixture } from './fixture';
-import { collectGarbage, measureMedianMs } from './timing';
+import { collectGarbage } from './timing';
+import type { SampleFactory } from './timing';
 
-const SAMPLE_COUNTS = { quick: 201, moderate: 21, slow: 5 };
+const SAMPLE_COUNTS = { quick: 201, moderate: 21, slow: 7 };
 
-type Measurement = (opened: OpenedFixture, stored: StoredFixture) => Promise<number>;
+type Preparation = (
+  opened: OpenedFixture,
+  stored: StoredFixture,
+) => SampleFactory | Promise<SampleFactory>;
 
 export interface Operation {
   name: string;
-  measure: Measurement;
-  measureBaseline?: Measurement;
+  sampleCount: number;
+  prepare: Preparation;
+  prepareBaseline?: Preparation;
 }
 
 function createReading({ fakes }: OpenedFixture): BPReading {
   return buildBPReading({ measuredAt: toTimestamp(fakes.clock.getNow()) });
 }
 
-function measureSelector(
-  sampleCount: number,
-  select: (state: RootState, week: DateRange) => unknown,
-): Measurement {
+/** Each sample of slow work starts without the garbage of the one before. */
+function sampleAfterCollection(run: () => unknown): SampleFactory {
+  return () => {
+    collectGarbage();
+    return run;
+  };
+}
+
+function prepareSelector(select: (state: RootState, week: DateRange) => unknown): Preparation {
   return ({ store, fakes }) => {
     const week = getDateRange('week', getToday(fakes.clock.getNow()));
-    return measureMedianMs(sampleCount, () => {
+    return () => {
       for (const selector of [selectHomeCard, selectHistory, selectWeekSummary]) {
         selector.clearCache();
         selector.memoizedResultFunc.clearCache();
       }
       return () => select(store.getState(), week);
-    });
+    };
   };
 }
 
-/** Each sample of slow work starts without the garbage of the one before. */
-function measureSlow(run: () => unknown): Promise<number> {
-  return measureMedianMs(SAMPLE_COUNTS.slow, () => {
+const prepareSave: Preparation = (opened) => async () => {
+  await waitUntilIdle();
+  return () => opened.store.dispatch(saveReading('bloodPressure', createReading(opened)));
+};
+
+const prepareBaselineSave: Preparation = async (opened, { baselineRows }) => {
+  const { save } = await openBaselineStore(new Map(baselineRows));
+  return () => () =>
+    save(readingsChanged({ metric: 'bloodPressure', saved: [createReading(opened)] }));
+};
+
+/** The first run of a day, which marks missed doses, adds a day and writes. */
+const prepareSynchronization: Preparation =
+  ({ store, fakes }) =>
+  () => {
+    fakes.clock.advanceBy(MS_PER_DAY);
+    fakes.notificationScheduler.deliverDue();
+    return () => store.dispatch(synchronizeDoses());
+  };
+
+/** Every metric over the whole diary. */
+const prepareReport: Preparation = ({ store, fakes }) => {
+  const { diary } = store.getState();
+  const now = fakes.clock.getNow();
+  const options = {
+    range: { startDate: `${listPartitionKeys(diary.bloodPressure)[0]}-01`, endDate: getToday(now) },
+    metrics: METRICS,
+    includesMedications: true,
+    includesNotes: true,
+    personName: '',
+    now,
+    locale: fakes.system.getLocale(),
+    fonts: [],
+    printerAppliesMargins: false,
+  };
+  return sampleAfterCollection(() => createReport(diary, options));
+};
+
+function sampleOnEmptyDiary(run: (store: AppStore) => Promise<unknown>): SampleFactory {
+  return async () => {
+    const { store } = await openFixture();
     collectGarbage();
-    return run;
-  });
+    return () => run(store);
+  };
 }
 
-/** Measures reading the last shared file into an empty diary. */
-function measureFileInput(
-  source: OpenedFixture,
-  readFile: (bytes: Uint8Array, target: OpenedFixture) => Promise<unknown>,
-): Promise<number> {
+const prepareRestore: Preparation = async (source) => {
+  await source.store.dispatch(createBackup());
   const bytes = source.readSharedFile();
-  return measureMedianMs(SAMPLE_COUNTS.slow, async () => {
-    const target = await openFixture();
-    collectGarbage();
-    return () => readFile(bytes, target);
+  const file = {
+    name: 'backup.json',
+    byteCount: bytes.length,
+    readBytes: () => Promise.resolve(bytes),
+  };
+  return sampleOnEmptyDiary(async (store) => store.dispatch(restoreBackup(await readBackup(file))));
+};
+
+/** Reads, previews and saves the export of every reading. */
+const prepareImport: Preparation = async (source) => {
+  const { diary } = source.store.getState();
+  const readings = METRICS.flatMap((metric) => getReadingsInRange(diary, metric, ALL_DATES));
+  await source.store.dispatch(shareReadingsCsv(readings, ignoreProgress));
+  const bytes = source.readSharedFile();
+  return sampleOnEmptyDiary(async (store) => {
+    const tables = await readCsvFile(bytes, null, ignoreProgress);
+    const { entries } = await store.dispatch(previewCsvImport(tables, {}, ignoreProgress));
+    if (entries.length !== readings.length) {
+      throw new Error(`Previewed entryCount=${entries.length}; expected ${readings.length}`);
+    }
+    const request = { fileName: 'readings.csv', entries, heightCm: null };
+    await store.dispatch(importCsvEntries(request, ignoreProgress));
   });
-}
+};
 
 export const OPERATIONS: Operation[] = [
   {
     name: 'loadDiary',
-    measure: (_, { rows }) => measureSlow(() => openFixture(rows)),
-    measureBaseline: (_, { baselineRows }) =>
-      measureSlow(() => openBaselineStore(new Map(baselineRows))),
+    sampleCount: SAMPLE_COUNTS.slow,
+    prepare: (_, { rows }) => sampleAfterCollection(() => openFixture(rows)),
+    prepareBaseline: (_, { baselineRows }) =>
+      sampleAfterCollection(() => openBaselineStore(new Map(baselineRows))),
   },
   {
     name: 'saveReading',
-    measure: (opened) =>
-      measureMedianMs(SAMPLE_COUNTS.moderate, async () => {
-        await waitUntilIdle();
-        return () => opened.store.dispatch(saveReading('bloodPressure', createReading(opened)));
-      }),
-    measureBaseline: async (opened, { baselineRows }) => {
-      const { save } = await openBaselineStore(new Map(baselineRows));
-      return measureMedianMs(
-        SAMPLE_COUNTS.moderate,
-        () => () =>
-          save(readingsChanged({ metric: 'bloodPressure', saved: [createReading(opened)] })),
-      );
-    },
+    sampleCount: SAMPLE_COUNTS.moderate,
+    prepare: prepareSave,
+    prepareBaseline: prepareBaselineSave,
   },
   {
     name: 'selectHomeCards',
-    measure: measureSelector(SAMPLE_COUNTS.quick, (state) =>
-      METRICS.map((metric) => selectHomeCard(state, metric)),
-    ),
+    sampleCount: SAMPLE_COUNTS.quick,
+    prepare: prepareSelector((state) => METRICS.map((metric) => selectHomeCard(state, metric))),
   },
   {
     name: 'selectWeekHistory',
-    measure: measureSelector(SAMPLE_COUNTS.quick, (state, week) =>
-      selectHistory(state, 'bloodPressure', week),
-    ),
+    sampleCount: SAMPLE_COUNTS.quick,
+    prepare: prepareSelector((state, week) => selectHistory(state, 'bloodPressure', week)),
   },
-  { name: 'selectWeekSummary', measure: measureSelector(SAMPLE_COUNTS.quick, selectWeekSummary) },
+  {
+    name: 'selectWeekSummary',
+    sampleCount: SAMPLE_COUNTS.quick,
+    prepare: prepareSelector(selectWeekSummary),
+  },
   {
     name: 'synchronizeDoses',
-    // The first run of a day: it marks missed doses, adds a day and writes.
-    measure: ({ store, fakes }) =>
-      measureMedianMs(SAMPLE_COUNTS.moderate, () => {
-        fakes.clock.advanceBy(MS_PER_DAY);
-        fakes.notificationScheduler.deliverDue();
-        return () => store.dispatch(synchronizeDoses());
-      }),
+    sampleCount: SAMPLE_COUNTS.moderate,
+    prepare: prepareSynchronization,
   },
   {
     name: 'selectAllHistory',
-    measure: measureSelector(SAMPLE_COUNTS.moderate, (state) =>
-      selectHistory(state, 'bloodPressure', ALL_DATES),
-    ),
+    sampleCount: SAMPLE_COUNTS.moderate,
+    prepare: prepareSelector((state) => selectHistory(state, 'bloodPressure', ALL_DATES)),
   },
-  {
-    name: 'createReport',
-    measure: ({ store, fakes }) => {
-      const { diary } = store.getState();
-      const now = fakes.clock.getNow();
-      const range = {
-        startDate: `${listPartitionKeys(diary.bloodPressure)[0]}-01`,
-        endDate: getToday(now),
-      };
-      const choices = {
-        range,
-        metrics: METRICS,
-        includesMedications: true,
-        includesNotes: true,
-        personName: '',
-      };
-      const environment = {
-        now,
-        locale: fakes.system.getLocale(),
-        fonts: [],
-        printerAppliesMargins: false,
-      };
-      return measureSlow(() => createReport(diary, { ...choices, ...environment }));
-    },
-  },
+  { name: 'createReport', sampleCount: SAMPLE_COUNTS.slow, prepare: prepareReport },
   {
     name: 'createBackup',
-    measure: ({ store }) => measureSlow(() => store.dispatch(createBackup())),
+    sampleCount: SAMPLE_COUNTS.moderate,
+    prepare: ({ store }) => sampleAfterCollection(() => store.dispatch(createBackup())),
   },
-  {
-    name: 'restoreBackup',
-    measure: async (opened) => {
-      await opened.store.dispatch(createBackup());
-      return measureFileInput(opened, async (bytes, { store }) => {
-        const file = {
-          name: 'backup.json',
-          byteCount: bytes.length,
-          readBytes: () => Promise.resolve(bytes),
-        };
-        await store.dispatch(restoreBackup(await readBackup(file)));
-      });
-    },
-  },
-  {
-    name: 'importCsv',
-    measure: async (opened) => {
-      const { diary } = opened.store.getState();
-      const readings = METRICS.flatMap((metric) => getReadingsInRange(diary, metric, ALL_DATES));
-      await opened.store.dispatch(shareReadingsCsv(readings, ignoreProgress));
-      return measureFileInput(opened, async (bytes, { store }) => {
-        const tables = await readCsvFile(bytes, null, ignoreProgress);
-        const { entries } = await store.dispatch(previewCsvImport(tables, {}, ignoreProgress));
-        if (entries.length !== readings.length) {
-          throw new Error(`Previewed entryCount=${entries.length}; expected ${readings.length}`);
-        }
-        await store.dispatch(
-          importCsvEntries({ fileName: 'readings.csv', entries, heightCm: null }, ignoreProgress),
-        );
-      });
-    },
-  },
+  { name: 'restoreBackup', sampleCount: SAMPLE_COUNTS.slow, prepare: prepareRestore },
+  { name: 'importCsv', sampleCount: SAMPLE_COUNTS.slow, prepare: prepareImport },
 ];

@@ -9,17 +9,20 @@ export const collectGarbage = runInNewContext('gc') as () => void;
 /** Prepares one sample, outside the measured time, and returns the work to measure. */
 export type SampleFactory = () => Promise<() => unknown> | (() => unknown);
 
-export async function measureMedianMs(
+/** Alternates between the factories, so that a change in the machine's speed affects all alike. */
+export async function measureMediansMs(
   sampleCount: number,
-  createSample: SampleFactory,
-): Promise<number> {
-  const durationsMs: number[] = [];
+  factories: readonly SampleFactory[],
+): Promise<number[]> {
+  const series = factories.map((createSample) => ({ createSample, durationsMs: [] as number[] }));
   collectGarbage();
   for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex += 1) {
-    const run = await createSample();
-    const startMs = performance.now();
-    await run();
-    durationsMs.push(performance.now() - startMs);
+    for (const { createSample, durationsMs } of series) {
+      const run = await createSample();
+      const startMs = performance.now();
+      await run();
+      durationsMs.push(performance.now() - startMs);
+    }
   }
-  return median(durationsMs) ?? NaN;
+  return series.map(({ durationsMs }) => median(durationsMs) ?? NaN);
 }

@@ -1,3 +1,4 @@
+import { PARTITIONED_COLLECTIONS } from '../../domain/diary';
 import type { Diary } from '../../domain/diary';
 import type { KeyValueStorage } from '../../services/storage';
 
@@ -56,7 +57,7 @@ function assignRow(diary: Diary, rowName: RowName, text: string | null): boolean
   // Immer skips frozen values; otherwise the first change would visit every record.
   Object.freeze(value);
   if (partitionKey === null) Object.assign(diary, { [collection]: value });
-  else Object.assign(diary, { [collection]: { ...diary[collection], [partitionKey]: value } });
+  else Object.assign(diary[collection], { [partitionKey]: value });
   return true;
 }
 
@@ -66,6 +67,8 @@ async function readRows(
   emptyDiary: Diary,
 ): Promise<Pick<StoredDiary, 'diary' | 'keyByRowName' | 'unparsableRows'>> {
   const diary = { ...emptyDiary };
+  // assignRow fills these in place, so they must not be the empty diary's own objects.
+  for (const collection of PARTITIONED_COLLECTIONS) diary[collection] = {};
   const keyByRowName = new Map<RowName, string>();
   const unparsableRows: UnparsableRow[] = [];
   for (let startIndex = 0; startIndex < rowKeys.length; startIndex += READ_BATCH_ROW_COUNT) {
