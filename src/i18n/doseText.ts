@@ -3,6 +3,7 @@ import type { LocalDate, LocalTime, Weekday } from '../domain/dates/localDate';
 import { getLocalDate, getLocalTime } from '../domain/dates/timestamp';
 import type { Timestamp } from '../domain/dates/timestamp';
 import type { ScheduledDose } from '../domain/doses/schedule';
+import type { DoseAnswer } from '../domain/doses/status';
 import type { DoseLog, Schedule } from '../domain/doses/types';
 import type { NotificationFormatter } from '../domain/notifications/plan';
 
@@ -83,6 +84,22 @@ export function formatLastTaken(
   });
 }
 
+/** `Already taken at 07:40`, with the date unless it is today. */
+export function formatEarlierAnswer(
+  formatter: Formatter,
+  { status, actedAt }: { status: DoseAnswer; actedAt: Timestamp },
+  today: LocalDate,
+): string {
+  const { t, formatTime } = formatter;
+  const key = status === 'taken' ? 'alreadyTaken' : 'alreadySkipped';
+  const date = getLocalDate(actedAt);
+  const time = getLocalTime(actedAt);
+  if (date === today) return t(`medications.dose.${key}`, { time: formatTime(time) });
+  return t(`medications.dose.${key}OnDate`, {
+    dateTime: formatDateTime(formatter, { date, time }, today),
+  });
+}
+
 export function createNotificationFormatter(formatter: Formatter): NotificationFormatter {
   const { t, formatTime } = formatter;
   const formatDue = (time: LocalTime): string =>
@@ -109,6 +126,10 @@ export function createNotificationFormatter(formatter: Formatter): NotificationF
     formatDoseCheck: (time) => ({
       title: t('medications.notification.checkTitle'),
       body: t('medications.notification.checkBody', { time: formatTime(time) }),
+    }),
+    formatLastReminder: ({ title, body }) => ({
+      title,
+      body: `${body}\n${t('medications.notification.lastReminder')}`,
     }),
     formatMeasurement: (dayPart) => ({
       title: t('monitoring.notification.title'),

@@ -33,6 +33,8 @@ interface FakeNotificationState {
   /** The user's answer to the system prompt. */
   promptResult: NotificationPermission;
   failsToSchedule: boolean;
+  /** How late every alarm fires, as Android's inexact alarms do. */
+  alarmDelayMs: number;
   labels: NotificationLabels | null;
 }
 
@@ -61,16 +63,18 @@ export function createFakeNotificationScheduler({
     permission: 'undetermined',
     promptResult: 'granted',
     failsToSchedule: false,
+    alarmDelayMs: 0,
     labels: null,
   };
   let lastResponse: NotificationResponse | null = null;
 
   function getDeliveryMs({ request: { trigger }, armedAt, isDisarmed }: Alarm): number {
     if (isDisarmed) return Infinity;
-    if (trigger.type === 'date') return trigger.epochMs;
+    if (trigger.type === 'date') return trigger.epochMs + state.alarmDelayMs;
     // Android computed its next alarm in the zone of the time; iOS follows the current zone.
     const timeZone = platform === 'android' ? armedAt.timeZone : clock.getNow().timeZone;
-    return getNextOccurrence(trigger, { epochMs: armedAt.epochMs, timeZone }).epochMs;
+    const { epochMs } = getNextOccurrence(trigger, { epochMs: armedAt.epochMs, timeZone });
+    return epochMs + state.alarmDelayMs;
   }
 
   function fireAlarm(alarm: Alarm, now: ZonedTime): DeliveredNotification[] {

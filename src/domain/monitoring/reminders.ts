@@ -1,5 +1,4 @@
 import type { LocalDate, LocalTime } from '../dates/localDate';
-import { resolveEpochMs } from '../dates/timestamp';
 import type { DayPart } from '../dates/timestamp';
 import type { ZonedTime } from '../dates/timeZone';
 import type { Partitions } from '../partitions';
@@ -16,7 +15,7 @@ export interface MeasurementReminder {
   time: LocalTime;
 }
 
-/** Returns one reminder per unfinished session whose reminder time is still ahead. */
+/** Returns one reminder per unfinished session of the active week, also when its time has passed. */
 export function listMeasurementReminders(
   plans: readonly MonitoringPlan[],
   partitions: Partitions<BPReading>,
@@ -25,12 +24,10 @@ export function listMeasurementReminders(
   const activePlan = findActivePlan(plans, partitions, now);
   if (!activePlan) return [];
   const { plan, remainingCells } = activePlan;
-  return remainingCells
-    .map(({ date, dayPart }) => ({
-      planId: plan.id,
-      date,
-      dayPart,
-      time: getReminderTime(plan, dayPart),
-    }))
-    .filter(({ date, time }) => resolveEpochMs(date, time, now.timeZone) > now.epochMs);
+  return remainingCells.map(({ date, dayPart }) => ({
+    planId: plan.id,
+    date,
+    dayPart,
+    time: getReminderTime(plan, dayPart),
+  }));
 }

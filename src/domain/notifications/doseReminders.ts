@@ -3,13 +3,21 @@ import type { LocalDate, LocalTime, Weekday } from '../dates/localDate';
 import { resolveEpochMs } from '../dates/timestamp';
 import type { ZonedTime } from '../dates/timeZone';
 import { listPendingDoses } from '../doses/queries';
-import { hasReminders, isScheduledDose, listScheduledWeekdays } from '../doses/schedule';
+import {
+  getScheduleOnDate,
+  hasReminders,
+  isScheduledDose,
+  listScheduledWeekdays,
+} from '../doses/schedule';
 import { isUpcoming } from '../doses/status';
 import type { DoseDiary } from '../doses/synchronization';
 import type { Medication } from '../doses/types';
 
 import { DAYS_PER_WEEK, getNextOccurrence } from './occurrences';
 import type { NotificationTrigger } from './types';
+
+/** How far one-off reminders replace a weekly one after a schedule change. */
+const MAX_REPLACEMENT_WEEK_COUNT = 12;
 
 /** A dose notification before it has text. */
 export interface DoseReminder {
@@ -20,6 +28,8 @@ export interface DoseReminder {
   medications: Medication[];
   /** False when it also fires on a day when not all of its medications are due. */
   isAlwaysDue: boolean;
+  /** Why a weekly reminder is suspended. Set on the last one-off reminder that replaces it. */
+  suspensionCause?: 'earlyAnswer' | 'scheduleChange';
 }
 
 /** One time of day, for one medication or for all that share it. */
@@ -96,10 +106,41 @@ export function createWeeklyReminders(slot: TimeSlot, now: ZonedTime): DoseRemin
     if (medications.length > 0 && isSameList(medications, pendingMedications)) {
       return { trigger, time, date: null, medications, isAlwaysDue: true };
     }
+    const hasScheduleChange = [...medications, ...pendingMedications].some(
+      (medication) => getScheduleOnDate(medication, date) !== medication,
+    );
+    const suspensionCause = hasScheduleChange ? 'scheduleChange' : 'earlyAnswer';
     return [
       ...createOneOffReminders(time, date, pendingMedications, now),
-      ...createOneOffReminders(time, addDays(date, DAYS_PER_WEEK), medications, now),
+      ...createOneOffReminders(time, addDays(date, DAYS_PER_WEEK), medications, now).map(
+        (reminder): DoseReminder => ({ ...reminder, suspensionCause }),
+      ),
     ];
+  });
+}
+
+/**
+ * Spends the spare capacity on further weeks of the reminders that a schedule change suspended,
+ * since a user who only reads the notifications may not open the app again.
+ */
+export function extendSuspendedReminders(
+  reminders: DoseReminder[],
+  capacity: number,
+  now: ZonedTime,
+): DoseReminder[] {
+  const suspendedCount = reminders.filter(
+    ({ suspensionCause }) => suspensionCause === 'scheduleChange',
+  ).length;
+  if (suspendedCount === 0) return reminders;
+  const extraWeekCount = Math.floor((capacity - reminders.length) / suspendedCount);
+  const weekCount = Math.min(1 + extraWeekCount, MAX_REPLACEMENT_WEEK_COUNT);
+
+  return reminders.flatMap((reminder) => {
+    const { time, date, medications, suspensionCause } = reminder;
+    if (suspensionCause !== 'scheduleChange' || date === null) return reminder;
+    return Array.from({ length: weekCount }, (_, index) => addDays(date, index * DAYS_PER_WEEK))
+      .flatMap((laterDate) => createOneOffReminders(time, laterDate, medications, now))
+      .map((oneOff, index) => (index === weekCount - 1 ? { ...oneOff, suspensionCause } : oneOff));
   });
 }
 

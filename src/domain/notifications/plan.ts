@@ -8,6 +8,7 @@ import type { Medication } from '../doses/types';
 import type { MeasurementReminder } from '../monitoring/reminders';
 
 import type { DoseReminder } from './doseReminders';
+import { createMeasurementIdentifier, hasUnfinishedSession } from './measurements';
 import { findSubjectDoses } from './responses';
 import { createSnoozeReminders, listAwaitedMedications, readSnoozes } from './snoozes';
 import type { Snooze } from './snoozes';
@@ -23,6 +24,8 @@ export interface NotificationFormatter {
   formatUnnamedDose: (time: LocalTime) => NotificationText;
   /** For a request that can fire when its doses are answered; it must not say to take them. */
   formatDoseCheck: (time: LocalTime) => NotificationText;
+  /** Adds that the app must be opened for the reminder to continue. */
+  formatLastReminder: (text: NotificationText) => NotificationText;
   formatMeasurement: (dayPart: DayPart) => NotificationText;
 }
 
@@ -44,9 +47,10 @@ export interface NotificationPlan {
 function formatReminder(reminder: DoseReminder, input: PlanInput): NotificationText {
   const { formatter, showsMedicineNames } = input;
   if (!reminder.isAlwaysDue) return formatter.formatDoseCheck(reminder.time);
-  return showsMedicineNames
+  const text = showsMedicineNames
     ? formatter.formatNamedDose(reminder.medications, reminder.time)
     : formatter.formatUnnamedDose(reminder.time);
+  return reminder.suspensionCause ? formatter.formatLastReminder(text) : text;
 }
 
 function createDoseRequest(
@@ -67,35 +71,41 @@ function createDoseRequest(
   };
 }
 
-function createMeasurementRequest(
-  { planId, date, dayPart, time }: MeasurementReminder,
-  { formatter, now }: PlanInput,
-): NotificationRequest {
-  return {
-    identifier: ['measurement', date, dayPart, planId].join('/'),
-    ...formatter.formatMeasurement(dayPart),
-    trigger: { type: 'date', epochMs: resolveEpochMs(date, time, now.timeZone) },
-    subject: { type: 'measurement' },
-    timeZoneId: now.timeZone.id,
-  };
+/** Returns the requests of the reminders whose time is still ahead. */
+function createMeasurementRequests({
+  measurementReminders,
+  formatter,
+  now,
+}: PlanInput): NotificationRequest[] {
+  return measurementReminders.flatMap((reminder) => {
+    const epochMs = resolveEpochMs(reminder.date, reminder.time, now.timeZone);
+    if (epochMs <= now.epochMs) return [];
+    return {
+      identifier: createMeasurementIdentifier(reminder),
+      ...formatter.formatMeasurement(reminder.dayPart),
+      trigger: { type: 'date', epochMs },
+      subject: { type: 'measurement' },
+      timeZoneId: now.timeZone.id,
+    };
+  });
 }
 
 /** True for a one-off request that is past its time, has not fired yet and is still needed. */
 function isAwaitingDelivery(
-  { trigger, subject, timeZoneId }: NotificationRequest,
-  { doses, medications, now }: PlanInput,
+  { identifier, trigger, subject, timeZoneId }: NotificationRequest,
+  { doses, medications, measurementReminders, now }: PlanInput,
 ): boolean {
   if (trigger.type !== 'date' || subject.type === 'snooze') return false;
   const delayMs = now.epochMs - trigger.epochMs;
   if (delayMs < 0 || delayMs > MAX_ALARM_DELAY_MS || timeZoneId !== now.timeZone.id) return false;
-  if (subject.type === 'measurement') return true;
+  if (subject.type === 'measurement') return hasUnfinishedSession(identifier, measurementReminders);
   const awaitedMedications = listAwaitedMedications(findSubjectDoses(doses, subject), medications);
   return awaitedMedications.length === subject.medicationIds.length;
 }
 
 /** Returns every request that should be scheduled now. The doses must be synchronized. */
 export function planNotifications(input: PlanInput): NotificationPlan {
-  const { scheduledRequests, measurementReminders, showsMedicineNames, requestLimit } = input;
+  const { scheduledRequests, showsMedicineNames, requestLimit } = input;
   const snoozes = [...readSnoozes(scheduledRequests, input.doses), ...input.newSnoozes];
   const imminentRequests = [
     ...scheduledRequests.filter((request) => isAwaitingDelivery(request, input)),
@@ -103,8 +113,9 @@ export function planNotifications(input: PlanInput): NotificationPlan {
       createDoseRequest('snooze', reminder, input),
     ),
   ];
+  const measurementRequests = createMeasurementRequests(input);
   const reservedCount =
-    Math.max(RESERVED_SNOOZE_COUNT, imminentRequests.length) + measurementReminders.length;
+    Math.max(RESERVED_SNOOZE_COUNT, imminentRequests.length) + measurementRequests.length;
   const { reminders, uncoveredMedications } = selectDoseReminders(
     input,
     { capacity: Math.max(0, requestLimit - reservedCount), showsMedicineNames },
@@ -113,7 +124,7 @@ export function planNotifications(input: PlanInput): NotificationPlan {
   const requests = [
     ...imminentRequests,
     ...reminders.map((reminder) => createDoseRequest('dose', reminder, input)),
-    ...measurementReminders.map((reminder) => createMeasurementRequest(reminder, input)),
+    ...measurementRequests,
   ];
   return { requests: requests.slice(0, requestLimit), uncoveredMedications };
 }

@@ -2,7 +2,12 @@ import type { ZonedTime } from '../dates/timeZone';
 import type { DoseDiary } from '../doses/synchronization';
 import type { Medication } from '../doses/types';
 
-import { createDailyReminder, createWeeklyReminders, listTimeSlots } from './doseReminders';
+import {
+  createDailyReminder,
+  createWeeklyReminders,
+  extendSuspendedReminders,
+  listTimeSlots,
+} from './doseReminders';
 import type { DoseReminder, TimeSlot } from './doseReminders';
 import { getNextOccurrence } from './occurrences';
 
@@ -51,7 +56,12 @@ export function selectDoseReminders(
   for (const isMerged of showsMedicineNames ? [false, true] : [true]) {
     const slots = listTimeSlots(diary, now, isMerged);
     const reminders = slots.flatMap((slot) => createWeeklyReminders(slot, now));
-    if (reminders.length <= capacity) return { reminders, uncoveredMedications: [] };
+    if (reminders.length <= capacity) {
+      return {
+        reminders: extendSuspendedReminders(reminders, capacity, now),
+        uncoveredMedications: [],
+      };
+    }
   }
 
   const reminders = createCompactReminders(listTimeSlots(diary, now, true), capacity, now)
@@ -60,7 +70,7 @@ export function selectDoseReminders(
     .map(({ reminder }) => reminder);
   const uncoveredMedications = reminders.slice(capacity).flatMap(({ medications }) => medications);
   return {
-    reminders: reminders.slice(0, capacity),
+    reminders: extendSuspendedReminders(reminders.slice(0, capacity), capacity, now),
     uncoveredMedications: [...new Set(uncoveredMedications)],
   };
 }

@@ -61,6 +61,8 @@ async function readPermission(
   // Android 13 can report `denied` before the first prompt, so canAskAgain decides.
   if (!status.granted) return status.canAskAgain ? 'undetermined' : 'denied';
   if (Platform.OS !== 'android') return 'granted';
+  // Android 13 reports `granted` with this status when notifications are disabled by other means.
+  if (status.status === Notifications.PermissionStatus.DENIED) return 'denied';
   // The user can turn off the channel while the app's permission stays granted.
   const channel = await Notifications.getNotificationChannelAsync(DOSE_CHANNEL_ID);
   return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';

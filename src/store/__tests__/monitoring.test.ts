@@ -3,6 +3,7 @@ import { buildDiary } from '../../../test/fakes/diary';
 import { buildBPReading } from '../../../test/fakes/readings';
 import { createFakeStoreServices, seedStorage } from '../../../test/fakes/storeServices';
 import { buildWeek, REMINDER_TIMES } from '../../../test/monitoringFixtures';
+import { MS_PER_MINUTE } from '../../domain/dates/localDate';
 import { openStore } from '../openStore';
 import { saveMedication } from '../thunks/medications';
 import {
@@ -19,8 +20,8 @@ const PLAN_ID = 'plan-2027-01-12';
 const FIRST_MORNING = { date: '2027-01-12', dayPart: 'morning' };
 
 /** The clock is at 07:00 on the week's first day, before its first reminder. */
-async function openWeekStore(contents = buildWeek('2027-01-12')) {
-  const services = createFakeStoreServices();
+async function openWeekStore(contents = buildWeek('2027-01-12'), platform = 'ios') {
+  const services = createFakeStoreServices(platform);
   services.clock.setTime('2027-01-12T07:00:00+05:00');
   services.notificationScheduler.state.permission = 'granted';
   await seedStorage(services, buildDiary(contents));
@@ -44,6 +45,11 @@ async function listReminderTimes({ services, store }) {
     .filter(({ subject }) => subject.type === 'measurement')
     .map(({ trigger }) => new Date(trigger.epochMs).toISOString())
     .sort();
+}
+
+async function completeFirstSession(store) {
+  await store.dispatch(saveSessionReading(PLAN_ID, FIRST_MORNING, buildBPReading()));
+  await store.dispatch(saveSessionReading(PLAN_ID, FIRST_MORNING, buildBPReading()));
 }
 
 describe('startPlan', () => {
@@ -131,8 +137,7 @@ describe('measurement reminders', () => {
 
   it('omit a session once it is complete', async () => {
     const context = await openWeekStore();
-    await context.store.dispatch(saveSessionReading(PLAN_ID, FIRST_MORNING, buildBPReading()));
-    await context.store.dispatch(saveSessionReading(PLAN_ID, FIRST_MORNING, buildBPReading()));
+    await completeFirstSession(context.store);
     expect((await listReminderTimes(context))[0]).toBe('2027-01-12T15:00:00.000Z');
   });
 
@@ -177,5 +182,31 @@ describe('measurement reminders', () => {
       hasFailed: false,
       uncoveredMedicationNames: [],
     });
+  });
+});
+
+describe.each([
+  ['its session is unfinished', () => undefined, 1],
+  ['its session is complete', completeFirstSession, 0],
+  ['its week is stopped', (store) => store.dispatch(stopPlan(PLAN_ID)), 0],
+])('the 07:30 reminder, when at 07:40 %s', (_name, changeWeek, expectedCount) => {
+  async function openChangedWeek(alarmDelayMs) {
+    const { services, store } = await openWeekStore(buildWeek('2027-01-12'), 'android');
+    services.notificationScheduler.state.alarmDelayMs = alarmDelayMs;
+    services.clock.setTime('2027-01-12T07:40:00+05:00');
+    await changeWeek(store);
+    await store.dispatch(synchronizeDoses());
+    return services;
+  }
+
+  it(`fires ${expectedCount} time(s) from an alarm that is 30 minutes late`, async () => {
+    const { clock, notificationScheduler } = await openChangedWeek(30 * MS_PER_MINUTE);
+    clock.setTime('2027-01-12T09:00:00+05:00');
+    expect(notificationScheduler.deliverDue()).toHaveLength(expectedCount);
+  });
+
+  it(`leaves ${expectedCount} notification(s) on display after a punctual alarm`, async () => {
+    const { notificationScheduler } = await openChangedWeek(0);
+    expect(await notificationScheduler.listPresented()).toHaveLength(expectedCount);
   });
 });

@@ -9,7 +9,7 @@ export interface ReminderStatus {
   permission: NotificationPermission | null;
   /** The language of the channels and buttons. */
   configuredLanguage: Language | null;
-  /** Scheduled requests that may have no alarm, or an inexact one. */
+  /** Scheduled requests that may have no alarm, an inexact one or a late one. */
   unarmedIdentifiers: string[] | 'all';
   hasFailed: boolean;
   uncoveredMedicationNames: string[];

@@ -2,6 +2,8 @@ import type { ZonedTime } from '../../domain/dates/timeZone';
 import { isClockSetBack, reconcileDoses } from '../../domain/doses/synchronization';
 import type { DoseDiary } from '../../domain/doses/synchronization';
 import { listMeasurementReminders } from '../../domain/monitoring/reminders';
+import type { MeasurementReminder } from '../../domain/monitoring/reminders';
+import { hasUnfinishedSession } from '../../domain/notifications/measurements';
 import { listSchedulerOperations } from '../../domain/notifications/operations';
 import type { SchedulerOperation } from '../../domain/notifications/operations';
 import { planNotifications } from '../../domain/notifications/plan';
@@ -60,23 +62,28 @@ async function runOperations(
   return { hasFailed };
 }
 
-/** A visible reminder for a dose that is already answered invites taking it twice. */
-async function dismissAnsweredNotifications(
+/** A visible reminder for an answered dose or a finished session invites doing it twice. */
+async function dismissObsoleteNotifications(
   scheduler: NotificationScheduler,
   { doses, medications }: DoseDiary,
+  measurementReminders: readonly MeasurementReminder[],
   now: ZonedTime,
 ): Promise<void> {
   for (const notification of await scheduler.listPresented()) {
-    if (notification.request.subject.type === 'measurement') continue;
+    const { identifier } = notification.request;
+    if (hasUnfinishedSession(identifier, measurementReminders)) continue;
     const notifiedDoses = findNotifiedDoses(doses, notification, now.timeZone);
     if (listAwaitedMedications(notifiedDoses, medications).length === 0) {
-      await scheduler.dismiss(notification.request.identifier);
+      await scheduler.dismiss(identifier);
     }
   }
 }
 
-/** Rearming would discard an alarm that is only late, so a due request is deferred. */
-function partitionUnarmed(
+/**
+ * Rearming discards an alarm that is late. A request is therefore deferred while its dose is due,
+ * and rearmed afterwards, so that a late alarm cannot fire for an answered dose.
+ */
+function partitionForRearming(
   requests: readonly NotificationRequest[],
   unarmedIdentifiers: ReminderStatus['unarmedIdentifiers'],
   { doses }: DoseDiary,
@@ -84,8 +91,10 @@ function partitionUnarmed(
 ): { rearmed: string[]; deferred: string[] } {
   const groups = { rearmed: [] as string[], deferred: [] as string[] };
   for (const request of requests) {
-    if (unarmedIdentifiers !== 'all' && !unarmedIdentifiers.includes(request.identifier)) continue;
-    groups[isRequestDue(doses, request, now) ? 'deferred' : 'rearmed'].push(request.identifier);
+    const { identifier } = request;
+    const isUnarmed = unarmedIdentifiers === 'all' || unarmedIdentifiers.includes(identifier);
+    if (isRequestDue(doses, request, now)) groups.deferred.push(identifier);
+    else if (isUnarmed) groups.rearmed.push(identifier);
   }
   return groups;
 }
@@ -104,12 +113,13 @@ function applyNotificationPlan({ newSnoozes = [], rearmsAll }: SynchronizationOp
     const now = clock.getNow();
     // Computed again in memory, so that reminders stay correct while storage rejects writes.
     const doseDiary = reconcileDoses(diary, now);
+    const measurementReminders = listMeasurementReminders(monitoringPlans, bloodPressure, now);
     const plan = planNotifications({
       medications: doseDiary.medications,
       doses: doseDiary.doses,
       scheduledRequests,
       newSnoozes,
-      measurementReminders: listMeasurementReminders(monitoringPlans, bloodPressure, now),
+      measurementReminders,
       showsMedicineNames: settings.showsMedicineNames === true,
       requestLimit,
       formatter: createNotificationFormatter(createFormatter(settings, system.getLocale())),
@@ -120,7 +130,7 @@ function applyNotificationPlan({ newSnoozes = [], rearmsAll }: SynchronizationOp
     const plannedRequests = plan.requests.filter(
       ({ identifier }) => permission === 'granted' || scheduledIds.has(identifier),
     );
-    const { rearmed, deferred } = partitionUnarmed(
+    const { rearmed, deferred } = partitionForRearming(
       scheduledRequests,
       reminderStatus.unarmedIdentifiers,
       doseDiary,
@@ -141,7 +151,7 @@ function applyNotificationPlan({ newSnoozes = [], rearmsAll }: SynchronizationOp
         uncoveredMedicationNames,
       }),
     );
-    await dismissAnsweredNotifications(scheduler, doseDiary, now);
+    await dismissObsoleteNotifications(scheduler, doseDiary, measurementReminders, now);
   };
 }
 

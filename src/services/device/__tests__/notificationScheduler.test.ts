@@ -166,6 +166,13 @@ describe('permission', () => {
     expect(await scheduler.getPermission()).toBe(expected);
   });
 
+  it('treats disabled notifications as denied on Android although the permission is held', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, status: 'denied' });
+    expect(await scheduler.getPermission()).toBe(
+      Platform.select({ ios: 'granted', android: 'denied' }),
+    );
+  });
+
   it('treats a channel that is turned off as denied on Android', async () => {
     Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
     Notifications.getNotificationChannelAsync.mockResolvedValue({
