@@ -1,6 +1,6 @@
-import { getLocalTime } from '../domain/dates/timestamp';
+import { getToday } from '../domain/dates/timestamp';
 import type { DoseLog } from '../domain/doses/types';
-import { joinList } from '../i18n/doseText';
+import { formatEarlierAnswer, joinList } from '../i18n/doseText';
 import { undoAnswers } from '../store/thunks/doses';
 import type { ResponseResult } from '../store/thunks/notificationResponses';
 
@@ -14,7 +14,7 @@ import { useAppDispatch } from './useStore';
 export function useDoseFeedback(): (result: ResponseResult) => void {
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
-  const { system } = useServices();
+  const { clock, system } = useServices();
   const { t, formatTime } = formatter;
   const { save: undo } = useSave((doses: DoseLog[]) => dispatch(undoAnswers(doses)));
 
@@ -33,10 +33,9 @@ export function useDoseFeedback(): (result: ResponseResult) => void {
         });
       }
       case 'alreadyAnswered': {
-        const time = formatTime(getLocalTime(result.actedAt));
-        const key = result.status === 'taken' ? 'alreadyTaken' : 'alreadySkipped';
+        const today = getToday(clock.getNow());
         system.playHaptic('warning');
-        return showFlashMessage({ text: t(`medications.dose.${key}`, { time }) });
+        return showFlashMessage({ text: formatEarlierAnswer(formatter, result, today) });
       }
       case 'notScheduled':
         return showFlashMessage({ text: t('medications.dose.notScheduled'), isError: true });

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 
 import { buildWeek, repeatSession } from '../monitoringFixtures';
 import {
@@ -119,6 +120,20 @@ describe('starting a week', () => {
     await press('Start the week');
     await press('Enable notifications');
     expect(services.system.openSettingsCount).toBe(1);
+  });
+
+  it('warns on Home while notifications are not allowed', async () => {
+    await renderApp(buildWeek('2027-01-12'));
+    expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
+  });
+
+  it('offers the exact-alarm setting only on Android', async () => {
+    await renderApp();
+    await press(/^Guided week/);
+    await press('Start the week');
+    expect(screen.queryAllByText('Get reminders on time')).toHaveLength(
+      Platform.select({ ios: 0, android: 1 }),
+    );
   });
 
   it('warns when the reminders could not be scheduled', async () => {

@@ -113,6 +113,19 @@ describe('notifications', () => {
     expect(screen.getByText('Already taken at 09:01')).toBeOnTheScreen();
   });
 
+  it('gives the date of an answer from an earlier day', async () => {
+    const services = await renderWithMedication({ reminderTimes: ['09:01'] });
+    await advanceTime(MS_PER_MINUTE);
+    const [notification] = await services.notificationScheduler.listPresented();
+    await press('Taken: Amlodipine, 09:01');
+    services.clock.setTime('2027-01-13T08:00:00+05:00');
+
+    act(() => services.notificationScheduler.respond(notification, 'taken'));
+    await advanceTime();
+
+    expect(screen.getByText('Already taken: Yesterday, 09:01')).toBeOnTheScreen();
+  });
+
   it('stores an answer on retry after a failed write', async () => {
     const services = await renderWithMedication({ reminderTimes: ['09:01'] });
     await advanceTime(MS_PER_MINUTE);
@@ -190,6 +203,30 @@ describe('doses', () => {
     expect(await readTodaysDoses(services)).toEqual(['08:00 pending']);
   });
 
+  it('withdraws Undo when the dose is opened for correction', async () => {
+    await renderWithMedication();
+    await press('Taken: Amlodipine, 08:00');
+    await press(/^Amlodipine, 5 mg, 08:00/);
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  it('withdraws the Undo of a deleted dose when all data is deleted', async () => {
+    await renderWithMedication({ frequency: 'asNeeded' });
+    await press('Record dose: Amlodipine');
+    await press('Dose history');
+    await press(/^Amlodipine, 5 mg, Taken/);
+    await press('Delete dose');
+    await press('Back');
+    await press('Settings', 'tab');
+    await press('Delete all data');
+    await enterText('Type DELETE to confirm', 'DELETE');
+    expect(screen.getByText('Undo')).toBeOnTheScreen();
+
+    await press('Delete everything');
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   it('answers a dose from Home', async () => {
     const services = await renderWithMedication();
     await press('Home', 'tab');
@@ -206,7 +243,7 @@ describe('doses', () => {
 
   it('logs an as-needed dose in one tap and shows when it was taken', async () => {
     await renderWithMedication({ frequency: 'asNeeded' });
-    await press('Take now: Amlodipine');
+    await press('Record dose: Amlodipine');
     expect(screen.getByText('Last taken: Today, 09:00')).toBeOnTheScreen();
   });
 
@@ -254,7 +291,7 @@ describe('editor', () => {
 
     expect(screen.getByText('Enter the name of the medicine.')).toBeOnTheScreen();
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
-    expect(screen.getByText('Add at least one time.')).toBeOnTheScreen();
+    expect(screen.getByText('Add at least one reminder time.')).toBeOnTheScreen();
   });
 
   it('says that a time change starts tomorrow once a dose was due', async () => {

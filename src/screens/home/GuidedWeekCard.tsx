@@ -7,6 +7,7 @@ import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { GuidedWeekRow } from '../../components/monitoring/GuidedWeekRow';
 import { MeasureButton } from '../../components/monitoring/MeasureButton';
+import { MeasurementReminderWarning } from '../../components/monitoring/MeasurementReminderWarning';
 import { NextMeasurement } from '../../components/monitoring/NextMeasurement';
 import { ProgressGrid } from '../../components/monitoring/ProgressGrid';
 import { useActivePlan } from '../../components/monitoring/useActivePlan';
@@ -14,19 +15,25 @@ import { findRecentlyEndedPlan } from '../../domain/monitoring/queries';
 import type { ActivePlan } from '../../domain/monitoring/queries';
 import { useToday } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectHasReminders } from '../../store/selectors/medications';
 import { selectMonitoringPlans } from '../../store/selectors/monitoring';
 import { SPACING } from '../../theme/layout';
 
 function ActiveWeekCard({ activePlan }: { activePlan: ActivePlan }): ReactElement {
+  // With dose reminders, TodayDoses already shows the same warnings.
+  const hasDoseReminders = useAppSelector(selectHasReminders);
   return (
-    <ListCard>
-      <GuidedWeekRow />
-      <View style={styles.progress}>
-        <ProgressGrid grid={activePlan.grid} />
-        <NextMeasurement activePlan={activePlan} />
-        {activePlan.isDue && <MeasureButton activePlan={activePlan} size="small" />}
-      </View>
-    </ListCard>
+    <>
+      {!hasDoseReminders && <MeasurementReminderWarning />}
+      <ListCard>
+        <GuidedWeekRow />
+        <View style={styles.progress}>
+          <ProgressGrid grid={activePlan.grid} />
+          <NextMeasurement activePlan={activePlan} />
+          {activePlan.isDue && <MeasureButton activePlan={activePlan} size="small" />}
+        </View>
+      </ListCard>
+    </>
   );
 }
 

@@ -38,12 +38,12 @@ function AsNeededControls({ medication }: { medication: Medication }): ReactElem
         {formatLastTaken(formatter, takenAt, today)}
       </Text>
       <Button
-        label={t('medications.dose.takeNow')}
-        aria-label={t('medications.dose.takeNowLabel', { name: medication.name })}
+        label={t('medications.dose.record')}
+        aria-label={t('medications.dose.recordLabel', { name: medication.name })}
         variant="secondary"
         size="small"
         onPress={logDose}
-        style={styles.takeButton}
+        style={styles.recordButton}
       />
     </Row>
   );
@@ -86,5 +86,5 @@ export function MedicationList({ title, medications }: MedicationListProps): Rea
 
 const styles = StyleSheet.create({
   asNeeded: { paddingBottom: SPACING.md },
-  takeButton: { marginLeft: 'auto' },
+  recordButton: { marginLeft: 'auto' },
 });

@@ -8,15 +8,19 @@ import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { ExactAlarmNotice } from '../../components/medications/ExactAlarmNotice';
 import { ReminderWarnings } from '../../components/medications/ReminderWarnings';
 import { TimeZoneNotice } from '../../components/medications/TimeZoneNotice';
 import { DamagedRowsNotice } from '../../components/readings/DamagedRowsNotice';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectMedicationChanges, selectMedications } from '../../store/selectors/medications';
+import {
+  selectHasReminders,
+  selectMedicationChanges,
+  selectMedications,
+} from '../../store/selectors/medications';
 
-import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { MedicationList } from './MedicationList';
 import { TodayCard } from './TodayCard';
 import { WeekAdherenceCard } from './WeekAdherenceCard';
@@ -27,6 +31,7 @@ export function MedicationsScreen(): ReactElement {
   const today = useToday();
   const medications = useAppSelector(selectMedications);
   const hasMedications = medications.length > 0;
+  const hasReminders = useAppSelector(selectHasReminders);
   const hasHistory = useAppSelector(selectMedicationChanges).length > 0;
   const addMedication = (): void => navigation.navigate('MedicationEditor');
   const openHistory = (): void => navigation.navigate('DoseHistory');
@@ -51,7 +56,7 @@ export function MedicationsScreen(): ReactElement {
       {hasMedications ? (
         <>
           <ReminderWarnings />
-          <ExactAlarmNotice />
+          {hasReminders && <ExactAlarmNotice />}
           <TimeZoneNotice />
           <WeekAdherenceCard onPress={openHistory} />
           <TodayCard />

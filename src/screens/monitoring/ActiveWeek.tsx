@@ -7,7 +7,9 @@ import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
+import { ExactAlarmNotice } from '../../components/medications/ExactAlarmNotice';
 import { MeasureButton } from '../../components/monitoring/MeasureButton';
+import { MeasurementReminderWarning } from '../../components/monitoring/MeasurementReminderWarning';
 import { NextMeasurement } from '../../components/monitoring/NextMeasurement';
 import { ProgressGrid } from '../../components/monitoring/ProgressGrid';
 import { getToday, toTimestamp } from '../../domain/dates/timestamp';
@@ -24,7 +26,6 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { changeReminderTimes, stopPlan } from '../../store/thunks/monitoring';
 
 import { ConfirmedButton } from './ConfirmedButton';
-import { MeasurementReminderWarning } from './MeasurementReminderWarning';
 import { PastWeeks } from './PastWeeks';
 import { ReadingTable } from './ReadingTable';
 import { ReminderTimeFields } from './ReminderTimeFields';
@@ -54,6 +55,7 @@ export function ActiveWeek({ activePlan }: { activePlan: ActivePlan }): ReactEle
       footer={isDue ? <MeasureButton activePlan={activePlan} /> : undefined}
     >
       <MeasurementReminderWarning />
+      <ExactAlarmNotice />
       <Card>
         <Row isSpread wraps>
           <Text variant="heading">{t('monitoring.dayOfWeek', { day: dayNumber })}</Text>

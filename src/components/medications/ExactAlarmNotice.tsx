@@ -1,25 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import {
-  selectDoseSynchronization,
-  selectHasReminders,
-  selectReminderStatus,
-} from '../../store/selectors/medications';
+import { selectDoseSynchronization, selectReminderStatus } from '../../store/selectors/medications';
 import { dismissExactAlarmNotice } from '../../store/thunks/medications';
 import { openExactAlarmSettings } from '../../store/thunks/reminderPermission';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
 
 /** Shown until it is acted on, because the permission's status cannot be read. */
 export function ExactAlarmNotice(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { needsExactAlarmPermission } = useServices().notificationScheduler;
-  const hasReminders = useAppSelector(selectHasReminders);
   const { permission } = useAppSelector(selectReminderStatus);
   const { isExactAlarmNoticeDismissed } = useAppSelector(selectDoseSynchronization);
   const { save: dismissNotice } = useSave(() => dispatch(dismissExactAlarmNotice()));
@@ -27,7 +22,7 @@ export function ExactAlarmNotice(): ReactElement | null {
     await dispatch(openExactAlarmSettings());
     await dispatch(dismissExactAlarmNotice());
   });
-  const isRelevant = needsExactAlarmPermission && hasReminders && permission === 'granted';
+  const isRelevant = needsExactAlarmPermission && permission === 'granted';
   if (!isRelevant || isExactAlarmNoticeDismissed) return null;
 
   return (
