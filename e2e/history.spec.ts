@@ -3,19 +3,15 @@ import { expect, test } from '@playwright/test';
 import { MAX_CHART_POINT_COUNT } from '../src/domain/charts/chartPoints';
 import { buildBPReading } from '../test/fakes/readings';
 
-import { openHistory } from './support/history';
+import { openHistory, swipeRow } from './support/history';
 import { openPreview } from './support/preview';
 
 test('a swipe deletes a row and Undo restores it', async ({ page }) => {
   const preview = await openPreview(page, { contents: { bloodPressure: [buildBPReading()] } });
   await openHistory(preview, 'bloodPressure');
   const row = page.getByRole('button', { name: /^128\/82 mmHg/ });
-  await row.hover({ position: { x: 300, y: 20 } });
-  const box = await row.boundingBox();
 
-  await page.mouse.down();
-  await page.mouse.move(box.x + 60, box.y + 20, { steps: 12 });
-  await page.mouse.up();
+  await swipeRow(row);
   await expect(page.getByText('No data for this period')).toBeVisible();
   await preview.press('Undo');
 

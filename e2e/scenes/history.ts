@@ -1,10 +1,17 @@
 import type { Metric } from '../../src/domain/readings/types';
-import { buildBPReading } from '../../test/fakes/readings';
-import { openHistory } from '../support/history';
+import { buildBPReading, buildPulseReading } from '../../test/fakes/readings';
+import { openHistory, swipeRow } from '../support/history';
 import type { PreviewPage } from '../support/preview';
 import type { Scene } from '../support/scenes';
 
 const SAMPLE = { sample: 'sample' } as const;
+
+const TWO_READINGS = { contents: { pulse: [buildPulseReading({ bpm: 72 }), buildPulseReading()] } };
+
+async function deleteFirstRow(preview: PreviewPage) {
+  await openHistory(preview, 'pulse');
+  await swipeRow(preview.page.getByRole('button', { name: /^68 / }));
+}
 
 async function showPreviousPeriod(
   preview: PreviewPage,
@@ -70,5 +77,22 @@ export const SCENES: Scene[] = [
     name: 'history-bmi-year',
     options: SAMPLE,
     open: (preview) => showPreviousPeriod(preview, 'bmi', 'year'),
+  },
+  {
+    name: 'history-explanation',
+    options: SAMPLE,
+    async open(preview) {
+      await openHistory(preview, 'bloodPressure', 'all');
+      await preview.press(preview.t('history.aboutWithScale'));
+    },
+  },
+  { name: 'history-deleted', options: TWO_READINGS, open: (preview) => deleteFirstRow(preview) },
+  {
+    name: 'history-delete-failed',
+    options: TWO_READINGS,
+    async open(preview) {
+      await preview.page.evaluate(() => Object.assign(previewFakes.storage, { failsWrites: true }));
+      await deleteFirstRow(preview);
+    },
   },
 ];

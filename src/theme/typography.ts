@@ -49,7 +49,6 @@ export const TEXT_VARIANTS = {
   bodyStrong: { fontRole: 'strong', fontSize: 16, lineHeight: 22, maxScale: 2 },
   caption: { fontRole: 'regular', fontSize: 14, lineHeight: 19, maxScale: 2 },
   captionStrong: { fontRole: 'strong', fontSize: 14, lineHeight: 19, maxScale: 2 },
-  footnote: { fontRole: 'regular', fontSize: 13, lineHeight: 17, maxScale: 2 },
   tabLabel: { fontRole: 'strong', fontSize: 12, lineHeight: 16, maxScale: 1.2 },
   axis: { fontRole: 'axis', fontSize: 12, lineHeight: 16, maxScale: 1.3 },
   figureLive: { fontRole: 'figure', fontSize: 76, lineHeight: 88, maxScale: 1 },

@@ -39,7 +39,7 @@ it("shows the week's adherence", async () => {
   await openSummary({ doses });
 
   expect(screen.getByText('50%')).toBeVisible();
-  expect(screen.getByText('Taken 2 · Skipped 1 · Missed 1')).toBeVisible();
+  expect(screen.getByText('2 taken · 1 skipped · 1 missed')).toBeVisible();
 });
 
 it('moves to an earlier week', async () => {

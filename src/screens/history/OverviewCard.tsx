@@ -15,6 +15,7 @@ import { useMetricDefinition } from '../../hooks/useMetricDefinition';
 import type { PeriodSelection } from '../../hooks/usePeriodSelection';
 import type { History } from '../../store/selectors/history';
 
+import { ChartExplanation } from './ChartExplanation';
 import { HistoryChart } from './HistoryChart';
 import { StatisticsRow } from './StatisticsRow';
 
@@ -46,10 +47,6 @@ export function OverviewCard({
     () => (period === 'all' && chart.dates ? chart.dates : range),
     [period, range, chart],
   );
-  const footnotes = [
-    chart.bucketPeriod && t(`history.bucket.${chart.bucketPeriod}`),
-    metric === 'bloodPressure' && `${t('history.separateExtremes')} ${t('readings.bpScaleNote')}`,
-  ].filter(Boolean);
 
   return (
     <Card>
@@ -76,11 +73,7 @@ export function OverviewCard({
           ...breakdowns,
         ]}
       />
-      {footnotes.length > 0 && (
-        <Text variant="footnote" tone="secondary">
-          {footnotes.join(' ')}
-        </Text>
-      )}
+      <ChartExplanation metric={metric} bucketPeriod={chart.bucketPeriod} />
     </Card>
   );
 }

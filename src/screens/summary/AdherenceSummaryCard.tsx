@@ -3,21 +3,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SURFACE_STYLE } from '../../components/common/Card';
-import { Icon } from '../../components/common/Icon';
-import { ProgressRing } from '../../components/common/ProgressRing';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
+import { AdherenceRing } from '../../components/medications/AdherenceRing';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import type { WeekSummary } from '../../store/selectors/summary';
-import { COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 
 export function AdherenceSummaryCard({ summary }: { summary: WeekSummary }): ReactElement {
   const { t, formatPercent } = useFormatter();
   const navigation = useNavigation();
   const { hasLargeText } = useLayout();
-  const { percent, takenCount, skippedCount, missedCount } = summary.adherence;
+  const { adherence } = summary;
   const previousPercent = summary.previousAdherence.percent;
 
   return (
@@ -25,25 +23,13 @@ export function AdherenceSummaryCard({ summary }: { summary: WeekSummary }): Rea
       onPress={() => navigation.navigate('DoseHistory')}
       style={[styles.card, !hasLargeText && styles.sideBySide]}
     >
-      <ProgressRing progress={(percent ?? 0) / 100} size={hasLargeText ? 104 : 78} strokeWidth={8}>
-        {percent === null ? (
-          <Icon name="medical" color={COLORS.secondaryText} />
-        ) : (
-          <Text variant="figureSmall" maxScale={hasLargeText ? 1.5 : 1.1}>
-            {formatPercent(percent)}
-          </Text>
-        )}
-      </ProgressRing>
+      <AdherenceRing adherence={adherence} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{t('summary.dosesTaken')}</Text>
+        <Text variant="bodyStrong">{t('medications.adherence.title')}</Text>
         <Text variant="caption" tone="secondary">
-          {percent === null
-            ? t('summary.noDoses')
-            : t('summary.doseCounts', {
-                taken: takenCount,
-                skipped: skippedCount,
-                missed: missedCount,
-              })}
+          {adherence.percent === null
+            ? t('medications.adherence.none')
+            : t('medications.adherence.counts', { ...adherence })}
         </Text>
         {previousPercent !== null && (
           <Text variant="caption" tone="secondary">
