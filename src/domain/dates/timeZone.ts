@@ -26,9 +26,9 @@ function readOffsetMinutes(dateFormat: Intl.DateTimeFormat, epochMs: number): nu
   return wallClockMs / MS_PER_MINUTE - Math.floor(epochMs / MS_PER_MINUTE);
 }
 
-function createTimeZone(id: string): TimeZone {
-  const dateFormat = new Intl.DateTimeFormat('en-US', {
-    timeZone: id,
+function createDateFormat(timeZoneId?: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone: timeZoneId,
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',
@@ -36,6 +36,9 @@ function createTimeZone(id: string): TimeZone {
     minute: 'numeric',
     hour12: false,
   });
+}
+
+function createTimeZone(id: string, dateFormat: Intl.DateTimeFormat): TimeZone {
   // Intl is a native call on Hermes, so each UTC day's starting offset is read once.
   const offsetByDayIndex = new Map<number, number>();
 
@@ -58,10 +61,24 @@ function createTimeZone(id: string): TimeZone {
 
 /**
  * Offsets come from the zone's identifier and not from Date, because Hermes keeps Date's offset
- * cached when the phone changes zone while the app is running.
+ * cached when the phone changes zone while the app is running. Throws when Intl rejects id.
  */
 export function getTimeZone(id: string): TimeZone {
-  const timeZone = timeZoneCache.get(id) ?? createTimeZone(id);
+  const timeZone = timeZoneCache.get(id) ?? createTimeZone(id, createDateFormat(id));
   timeZoneCache.set(id, timeZone);
   return timeZone;
+}
+
+/**
+ * For an id that the phone reported. Intl rejects some of them, such as Android's `GMT+05:00`, but
+ * still applies that zone by default. Such an id is cached with the default zone's offsets.
+ */
+export function getDeviceTimeZone(id: string): TimeZone {
+  try {
+    return getTimeZone(id);
+  } catch {
+    const timeZone = createTimeZone(id, createDateFormat());
+    timeZoneCache.set(id, timeZone);
+    return timeZone;
+  }
 }

@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import { getTimeZone } from '../../domain/dates/timeZone';
+import { getDeviceTimeZone } from '../../domain/dates/timeZone';
 import type { Clock } from '../clock';
 
 export function createDeviceClock(): Clock {
@@ -8,7 +8,7 @@ export function createDeviceClock(): Clock {
     getNow: () => ({
       epochMs: Date.now(),
       // The zone is read on every call because it changes while the app stays in memory.
-      timeZone: getTimeZone(
+      timeZone: getDeviceTimeZone(
         getCalendars()[0].timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
       ),
     }),
