@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { ViewProps } from 'react-native';
 
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
@@ -19,12 +20,20 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const;
 
+/** iOS has no trait for `tablist` or `tab`, and Android throws for `tabbar`. */
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 /** Each tab is as wide as its label needs, so long translations are not truncated. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { system } = useServices();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...BAR_ROLE_PROPS}
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const isActive = index === state.index;

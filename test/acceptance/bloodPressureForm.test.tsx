@@ -50,7 +50,7 @@ it('saves every field', async () => {
 it('previews the category with its bounds and names the scale', async () => {
   await enterPressure('134', '86');
   expect(screen.getByText('Stage 1')).toBeOnTheScreen();
-  expect(screen.getByText('130–139 or 80–89')).toBeOnTheScreen();
+  expect(screen.getByText('Systolic 130–139 or diastolic 80–89')).toBeOnTheScreen();
   expect(screen.getByText(/ACC\/AHA scale.*not a diagnosis/)).toBeOnTheScreen();
 });
 

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Period } from '../../domain/dates/period';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import type { PeriodSelection } from '../../hooks/usePeriodSelection';
@@ -30,6 +32,14 @@ export function PeriodStepper({ selection, buttonVariant }: PeriodStepperProps):
     year: () => formatDate(range.startDate, 'year'),
     all: () => t('common.period.allTime'),
   };
+  const title = titleFormatters[period]();
+  const [hasStepped, setHasStepped] = useState(false);
+  useAnnouncement(hasStepped ? title : null);
+
+  function stepPeriod(showPeriod: () => void): void {
+    setHasStepped(true);
+    showPeriod();
+  }
 
   return (
     <Row style={styles.stepper}>
@@ -38,11 +48,11 @@ export function PeriodStepper({ selection, buttonVariant }: PeriodStepperProps):
           icon="chevron-back"
           label={t('common.period.previous')}
           variant={buttonVariant}
-          onPress={selection.showPrevious}
+          onPress={() => stepPeriod(selection.showPrevious)}
         />
       )}
-      <Text variant="bodyStrong" isCentered aria-live="polite" style={styles.title}>
-        {titleFormatters[period]()}
+      <Text variant="bodyStrong" isCentered style={styles.title}>
+        {title}
       </Text>
       {period !== 'all' && (
         <IconButton
@@ -50,7 +60,7 @@ export function PeriodStepper({ selection, buttonVariant }: PeriodStepperProps):
           label={t('common.period.next')}
           variant={buttonVariant}
           isDisabled={!selection.hasNext}
-          onPress={selection.showNext}
+          onPress={() => stepPeriod(selection.showNext)}
         />
       )}
     </Row>

@@ -25,6 +25,8 @@ export function ProgressState({ title, progress }: ProgressStateProps): ReactEle
       accessible
       role="progressbar"
       aria-label={title}
+      aria-valuemin={0}
+      aria-valuemax={100}
       aria-valuenow={percent}
       style={styles.container}
     >

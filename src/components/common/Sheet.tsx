@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,6 +27,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
+      // After a prevented back swipe on iOS, the stack refocuses the input under the sheet.
+      onShow={() => Keyboard.dismiss()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
@@ -35,7 +37,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           onPress={onClose}
           style={[styles.outside, { minHeight: insets.top + SPACING.xl }]}
         />
-        <View style={styles.sheet} onAccessibilityEscape={onClose}>
+        {/* A flattened view is no native ancestor of its children, so it gets no escape gesture. */}
+        <View collapsable={false} style={styles.sheet} onAccessibilityEscape={onClose}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}

@@ -1,14 +1,25 @@
 import { useState } from 'react';
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
 import { useTextStyle } from '../../hooks/useTextStyle';
-import { COLORS } from '../../theme/colors';
+import { COLORS, withOpacity } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/layout';
 
 import { SURFACE_STYLE } from './Card';
 import { Field } from './Field';
+
+/** The props that every TextInput shares. Its font size comes from useTextStyle. */
+export const INPUT_APPEARANCE = {
+  allowFontScaling: false,
+  keyboardAppearance: 'dark',
+  placeholderTextColor: COLORS.secondaryText,
+  cursorColor: COLORS.accent,
+  selectionHandleColor: COLORS.accent,
+  // Android draws this colour unchanged behind the white text; iOS also uses it for the caret.
+  selectionColor: Platform.OS === 'android' ? withOpacity(COLORS.accent, 0.5) : COLORS.accent,
+} as const satisfies TextInputProps;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -32,10 +43,7 @@ export function TextField({
     <Field label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
-        allowFontScaling={false}
-        keyboardAppearance="dark"
-        placeholderTextColor={COLORS.secondaryText}
-        selectionColor={COLORS.accent}
+        {...INPUT_APPEARANCE}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -15,7 +15,7 @@ const INACTIVE_OPACITY = 0.5;
 
 export interface ScaleSelection extends Status {
   index: number;
-  /** The category's bounds, such as `130–139 or 80–89`. */
+  /** The category's bounds, such as `60–100`. */
   boundsText: string;
 }
 

@@ -4,16 +4,15 @@ import { Pressable, StyleSheet, TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
 import { useTextStyle } from '../../hooks/useTextStyle';
-import { COLORS, withOpacity } from '../../theme/colors';
+import { COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import { SURFACE_STYLE } from '../common/Card';
 import { Text } from '../common/Text';
+import { INPUT_APPEARANCE } from '../common/TextField';
 
 /** The advance width of a digit in the figure font, as a fraction of its size. */
 const DIGIT_WIDTH_EM = 0.6;
 const CARET_WIDTH = 4;
-/** Translucent, because Android draws it unchanged behind the white digits. */
-const SELECTION_COLOR = withOpacity(COLORS.accent, 0.5);
 /** Longer than any valid value, so that extra digits cause an error instead of being cut off. */
 const MAX_TEXT_LENGTH = 8;
 
@@ -73,14 +72,10 @@ export function NumberInput({
         ref={inputRef}
         aria-label={accessibleName}
         accessibilityHint={caption}
-        allowFontScaling={false}
+        {...INPUT_APPEARANCE}
         autoComplete="off"
-        keyboardAppearance="dark"
         maxLength={MAX_TEXT_LENGTH}
         placeholder={isFocused ? undefined : '–'}
-        placeholderTextColor={COLORS.secondaryText}
-        cursorColor={COLORS.accent}
-        selectionColor={SELECTION_COLOR}
         // The selection is made asynchronously, so in a blank input it could take the first digit.
         selectTextOnFocus={(textAtFocus ?? value) !== ''}
         value={value}

@@ -26,8 +26,8 @@ export function CheckPrompt({ status }: { status: LiveStatus }): ReactElement {
   const isTimeAnnounced =
     phase === 'measuring' && elapsedSec > 0 && elapsedSec % ANNOUNCEMENT_INTERVAL_SEC === 0;
 
-  useAnnouncement(prompt);
-  useAnnouncement(isTimeAnnounced ? remainingTime : null);
+  useAnnouncement(prompt, { interrupts: true });
+  useAnnouncement(isTimeAnnounced ? remainingTime : null, { interrupts: true });
 
   return (
     <View style={styles.container}>

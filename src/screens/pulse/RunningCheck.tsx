@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   dialArea: { alignItems: 'center', flexGrow: 1, gap: SPACING.md, justifyContent: 'center' },
   feedback: { gap: SPACING.md },
   // The user cannot scroll to the preview while holding a finger on the lens.
-  previewFirst: { flexDirection: 'column-reverse' },
+  previewFirst: { flexDirection: 'column-reverse', marginTop: SPACING.md },
   instruction: { paddingHorizontal: SPACING.xs },
   instructionTexts: { flex: 1 },
   preview: {

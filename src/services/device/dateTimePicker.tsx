@@ -25,6 +25,8 @@ function AndroidPicker(props: DateTimePickerProps): null {
       is24Hour: props.uses24HourClock,
       onValueChange: (_event, date) => props.onChange(date.getTime()),
       onDismiss: props.onDismiss,
+      // Otherwise the picker would stay mounted, and its button could not open it again.
+      onError: () => props.onDismiss(),
     });
   });
   useEffect(() => openDialog(), []);
