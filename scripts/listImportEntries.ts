@@ -24,7 +24,17 @@ const REFUSAL_MESSAGES: Record<CsvRefusalReason, string> = {
   noRows: 'The file has no data rows.',
 };
 
-function describeQuestion({ dateOrder, glucoseUnit }: ImportQuestions): string {
+function describeQuestion({
+  dateOrder,
+  glucoseUnit,
+  pressureUnit,
+  person,
+}: ImportQuestions): string {
+  if (person) return `The file has readings of several people: ${person.options.join(', ')}.`;
+  if (pressureUnit) {
+    const { systolic, diastolic } = pressureUnit.example;
+    return `The unit of the blood pressure ${systolic}/${diastolic} is ambiguous. Write it in mmHg.`;
+  }
   return dateOrder
     ? `The date "${dateOrder.example.text}" is ambiguous: ${dateOrder.options.join(' or ')}. Write dates as YYYY-MM-DD.`
     : `The unit of the glucose value ${glucoseUnit?.exampleValue} is ambiguous. Add mg/dL or mmol/L to the header.`;

@@ -17,6 +17,7 @@ const MIXED_FILE = [
   '2026-12-20,08:00,119,76,61,141,After meal,M3,',
 ].join('\n');
 const AMBIGUOUS_FILE = 'Date,Weight,Glucose\n03/04/2026,176.4,22\n05/04/2026,175,25';
+const SHARED_FILE = 'Date;User;BP\n2026-11-02;User 1;13/8\n2026-11-02;User 2;11,5/7';
 const WEIGHT_FILE = 'Date,Weight (kg)\n2026-11-02 07:15,81.6\n2026-11-09 07:10,81.1';
 const UNKNOWN_FILE = 'Päivä;Ylä;Ala;Syke\n14.03.2026;134;86;72\n15.03.2026;128;82;66';
 const WINDOWS_1251_FILE = '\xC4\xE0\xF2\xE0;\xCF\xF3\xEB\xFC\xF1\n14.03.2026;72';
@@ -109,6 +110,7 @@ export const SCENES: Scene[] = [
     press(t('csv.import.confirm', { count: 6 })),
   ),
   createFileScene('csv-import-questions', AMBIGUOUS_FILE),
+  createFileScene('csv-import-people', SHARED_FILE),
   createFileScene('csv-import-height', WEIGHT_FILE, ({ t, press }) =>
     press(t('csv.import.confirm', { count: 2 })),
   ),

@@ -65,6 +65,18 @@ describe('import', () => {
     });
   });
 
+  it('asks whose readings to import and what 13/8 means', async () => {
+    const services = await previewFile('Date;User;BP\n2026-03-14;A;11/7\n2026-03-14;B;13/8');
+
+    await press('B', 'radio');
+    await press(/^130\/80 mmHg/, 'radio');
+    await press('Import 1 reading');
+
+    expect(await readStoredReadings(services, 'bloodPressure')).toMatchObject([
+      { systolic: 130, diastolic: 80 },
+    ]);
+  });
+
   it('needs a height before it saves a weight', async () => {
     const services = await previewFile(WEIGHT_FILE, { settings: { unitSystem: 'imperial' } });
     await press('Import 1 reading');

@@ -5,7 +5,7 @@ import { Notice } from '../../components/common/Notice';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import type { ImportPreview } from '../../domain/csv/import/createPreview';
 import { DEFAULT_TIME } from '../../domain/csv/import/resolveTime';
-import { METRICS } from '../../domain/readings/types';
+import { MAX_NOTE_LENGTH, METRICS } from '../../domain/readings/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { STATUS_COLORS } from '../../theme/colors';
 
@@ -68,7 +68,10 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactEl
       {truncatedNoteCount > 0 && (
         <Notice
           tone="info"
-          message={t('csv.preview.truncatedNotes', { count: truncatedNoteCount })}
+          message={t('csv.preview.truncatedNotes', {
+            count: truncatedNoteCount,
+            maxLength: MAX_NOTE_LENGTH,
+          })}
         />
       )}
       <SectionHeading title={t('csv.preview.firstReadings')} />

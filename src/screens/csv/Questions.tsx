@@ -4,10 +4,16 @@ import { View } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Text } from '../../components/common/Text';
-import type { ImportAnswers, ImportQuestions } from '../../domain/csv/import/types';
-import { IMPORTED_GLUCOSE_UNITS, WEIGHT_UNITS } from '../../domain/csv/vocabulary/unitTerms';
+import { convertToMmHg } from '../../domain/csv/import/pressureValues';
+import type { ImportAnswers, ImportQuestions, Pressures } from '../../domain/csv/import/types';
+import {
+  IMPORTED_GLUCOSE_UNITS,
+  SCALED_PRESSURE_UNITS,
+  WEIGHT_UNITS,
+} from '../../domain/csv/vocabulary/unitTerms';
 import type { ImportedGlucoseUnit, WeightUnit } from '../../domain/csv/vocabulary/unitTerms';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { Formatter } from '../../i18n/formatter';
 import { STATUS_COLORS } from '../../theme/colors';
 
 import { ChoiceRow } from './ChoiceRow';
@@ -40,6 +46,41 @@ export function QuestionCard({
   );
 }
 
+interface ChoiceQuestionProps<TValue> {
+  title: string;
+  hint: string;
+  choices: { value: TValue; title: string; caption?: string }[];
+  answer: TValue | undefined;
+  onAnswer: (value: TValue) => void;
+}
+
+function ChoiceQuestion<TValue extends string | null>({
+  title,
+  hint,
+  choices,
+  answer,
+  onAnswer,
+}: ChoiceQuestionProps<TValue>): ReactElement {
+  return (
+    <QuestionCard title={title} hint={hint} isUnanswered={answer === undefined}>
+      <View role="radiogroup" aria-label={title}>
+        {choices.map(({ value, ...texts }, index) => (
+          <ChoiceRow
+            key={index}
+            {...texts}
+            isSelected={answer === value}
+            onPress={() => onAnswer(value)}
+          />
+        ))}
+      </View>
+    </QuestionCard>
+  );
+}
+
+function formatExample(value: number, { formatNumber }: Formatter): string {
+  return formatNumber(value, Math.min(2, String(value).split('.')[1]?.length ?? 0));
+}
+
 interface UnitQuestionProps<TUnit> {
   question: 'glucoseUnit' | 'weightUnit';
   exampleValue: number;
@@ -55,11 +96,9 @@ function UnitQuestion<TUnit extends ImportedGlucoseUnit | WeightUnit>({
   answer,
   onAnswer,
 }: UnitQuestionProps<TUnit>): ReactElement {
-  const { t, formatNumber } = useFormatter();
-  const fractionDigits = Math.min(2, String(exampleValue).split('.')[1]?.length ?? 0);
-  const title = t(`csv.question.${question}`, {
-    example: formatNumber(exampleValue, fractionDigits),
-  });
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const title = t(`csv.question.${question}`, { example: formatExample(exampleValue, formatter) });
   const getLabel = (unit: ImportedGlucoseUnit | WeightUnit): string =>
     unit === 'gL' || unit === 'st' ? t(`csv.question.${unit}`) : t(`readings.unit.${unit}`);
   return (
@@ -81,34 +120,53 @@ interface QuestionsProps {
 }
 
 export function Questions({ questions, answers, onChange }: QuestionsProps): ReactElement {
-  const { t, formatDate } = useFormatter();
-  const { dateOrder, glucoseUnit, weightUnit } = questions;
-  const dateTitle = t('csv.question.dateOrder', { example: dateOrder?.example.text });
+  const formatter = useFormatter();
+  const { t, formatDate } = formatter;
+  const { person, dateOrder, pressureUnit, glucoseUnit, weightUnit } = questions;
+  const formatPressures = ({ systolic, diastolic }: Pressures): string =>
+    `${formatExample(systolic, formatter)}/${formatExample(diastolic, formatter)}`;
   return (
     <>
+      {person && (
+        <ChoiceQuestion
+          title={t('csv.question.person')}
+          hint={t('csv.question.personHint')}
+          choices={[
+            ...person.options.map((name) => ({ value: name, title: name })),
+            { value: null, title: t('csv.question.everyPerson') },
+          ]}
+          answer={answers.person?.name}
+          onAnswer={(name) => onChange({ ...answers, person: { name } })}
+        />
+      )}
       {dateOrder && (
-        <QuestionCard
-          title={dateTitle}
+        <ChoiceQuestion
+          title={t('csv.question.dateOrder', { example: dateOrder.example.text })}
           hint={t('csv.question.hint')}
-          isUnanswered={answers.dateOrder === undefined}
-        >
-          <View role="radiogroup" aria-label={dateTitle}>
-            {dateOrder.options.map((order) => {
-              const date = dateOrder.example[order];
-              return (
-                <ChoiceRow
-                  key={order}
-                  title={
-                    date ? formatDate(date, 'dayMonthYear') : t('csv.skipped.reason.invalidDate')
-                  }
-                  caption={t(`csv.question.${order}`)}
-                  isSelected={answers.dateOrder === order}
-                  onPress={() => onChange({ ...answers, dateOrder: order })}
-                />
-              );
-            })}
-          </View>
-        </QuestionCard>
+          choices={dateOrder.options.map((order) => {
+            const date = dateOrder.example[order];
+            return {
+              value: order,
+              title: date ? formatDate(date, 'dayMonthYear') : t('csv.skipped.reason.invalidDate'),
+              caption: t(`csv.question.${order}`),
+            };
+          })}
+          answer={answers.dateOrder}
+          onAnswer={(order) => onChange({ ...answers, dateOrder: order })}
+        />
+      )}
+      {pressureUnit && (
+        <ChoiceQuestion
+          title={t('csv.question.pressureUnit', { example: formatPressures(pressureUnit.example) })}
+          hint={t('csv.question.hint')}
+          choices={SCALED_PRESSURE_UNITS.map((unit) => ({
+            value: unit,
+            title: `${formatPressures(convertToMmHg(pressureUnit.example, unit))} ${t('readings.unit.mmHg')}`,
+            caption: `${formatPressures(pressureUnit.example)} ${t(`csv.question.${unit}`)}`,
+          }))}
+          answer={answers.pressureUnit}
+          onAnswer={(unit) => onChange({ ...answers, pressureUnit: unit })}
+        />
       )}
       {glucoseUnit && (
         <UnitQuestion

@@ -27,6 +27,7 @@ export function getRoleLabel(role: ColumnRole, t: TFunction): string {
     case 'unit':
     case 'type':
     case 'mealContext':
+    case 'person':
     case 'note':
       return t(`csv.columns.role.${role}`);
     case 'mealFlag':

@@ -139,15 +139,12 @@ describe('time columns', () => {
     expect(entries).toEqual([`2026-03-14T${time} 70 bpm`]);
   });
 
-  it.each(['10', '15:00 AM', '7.5', '7-8', 'Average'])(
-    'skips %s among compact times',
-    async (text) => {
-      const file = `Date;Time;Pulse\n2026-03-14;930;70\n2026-03-14;${text};70`;
-      expect((await extractCsv(file)).skippedRows).toEqual([
-        { lineNumber: 3, reason: 'invalidTime', text },
-      ]);
-    },
-  );
+  it.each(['10', '15:00 AM', '7.5', '7-8'])('skips %s among compact times', async (text) => {
+    const file = `Date;Time;Pulse\n2026-03-14;930;70\n2026-03-14;${text};70`;
+    expect((await extractCsv(file)).skippedRows).toEqual([
+      { lineNumber: 3, reason: 'invalidTime', text },
+    ]);
+  });
 
   it('applies a separate AM/PM column', async () => {
     const entries = await listEntries('Date,Time,AM/PM,Pulse\n2026-03-14,9:40,PM,70');

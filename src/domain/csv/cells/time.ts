@@ -102,6 +102,10 @@ export function parseTimeCell(cell: string, style: NumericTimeStyle): ParsedTime
   return parseTime(text.replace(/^([12])[., ](\d{3})$/, '$1$2'));
 }
 
+export function isClockCell(cell: string): boolean {
+  return /\d[:：h時]\d/.test(cell) && parseTimeCell(cell, 'hour') !== null;
+}
+
 export function isMeridiemCell(cell: string): boolean {
   return MERIDIEM_PATTERN.test(foldText(cell));
 }

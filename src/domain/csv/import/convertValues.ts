@@ -6,7 +6,10 @@ import { POUNDS_PER_STONE } from '../cells/quantity';
 import type { Quantity } from '../cells/quantity';
 import type { ImportedGlucoseUnit, Unit } from '../vocabulary/unitTerms';
 
+import { convertToMmHg, validatePressure } from './pressureValues';
 import type {
+  DraftValues,
+  EntryValues,
   GlucoseValues,
   ImportAnswers,
   Problem,
@@ -56,7 +59,7 @@ function describeQuantities(quantities: readonly Quantity[]): string {
   return quantities.map(({ value }) => value).join(' / ');
 }
 
-export function convertValues(
+function convertQuantities(
   values: UnconvertedValues,
   units: ImportAnswers,
 ): GlucoseValues | WeightValues | Problem {
@@ -82,4 +85,15 @@ export function convertValues(
   const unit = quantities[exactIndex]?.unit ?? defaultUnit;
   const inputUnits = values.inputUnits ?? (unit === 'kg' ? 'metric' : 'imperial');
   return { metric: 'bmi', weightKg: value, heightCm: values.heightCm, inputUnits };
+}
+
+export function convertValues(values: DraftValues, units: ImportAnswers): EntryValues | Problem {
+  if ('quantities' in values) return convertQuantities(values, units);
+  if (!('isScaled' in values)) return values;
+  const { isScaled: _isScaled, ...scaledValues } = values;
+  const pressures = units.pressureUnit && convertToMmHg(values, units.pressureUnit);
+  return validatePressure(
+    { ...scaledValues, ...pressures },
+    `${values.systolic}/${values.diastolic}`,
+  );
 }

@@ -32,7 +32,9 @@ export interface Extraction {
 
 const READING_PROGRESS = 0.6;
 const SURVEY_PROGRESS = 0.65;
-const QUESTION_KEYS = ['dateOrder', 'glucoseUnit', 'weightUnit'] as const;
+const QUESTION_KEYS = ['dateOrder', 'glucoseUnit', 'weightUnit', 'pressureUnit', 'person'] as const;
+/** Keeps the question short enough to render when a column of other text is taken for people. */
+const MAX_PERSON_COUNT = 30;
 
 /** Settles the date order and the units from all rows, and lists what remains to be asked. */
 async function surveyDrafts(
@@ -42,15 +44,20 @@ async function surveyDrafts(
 ): Promise<{ settled: ImportAnswers; questions: ImportQuestions }> {
   const dates = new Set<DateCandidates>();
   const unitlessValues = { glucose: [] as number[], bmi: [] as number[] };
-  await forEachInChunks(drafts, onProgress, ({ date, values }) => {
+  const people = new Set<string>();
+  const questions: ImportQuestions = {};
+  await forEachInChunks(drafts, onProgress, ({ date, person, values }) => {
+    if (person !== '' && people.size < MAX_PERSON_COUNT) people.add(person);
+    if ('isScaled' in values) questions.pressureUnit ??= { example: values };
     if (date.dayFirst !== date.monthFirst || date.dayFirst !== date.yearFirst) dates.add(date);
     if (values.metric !== 'glucose' && values.metric !== 'bmi') return;
     const [quantity] = values.quantities;
     if (quantity?.unit === null) unitlessValues[values.metric].push(quantity.value);
   });
 
+  if (people.size > 1) questions.person = { options: [...people] };
+
   const settled: ImportAnswers = {};
-  const questions: ImportQuestions = {};
   const dateOrder = settleDateOrder([...dates], getToday(now));
   if (typeof dateOrder === 'string') settled.dateOrder = dateOrder;
   else questions.dateOrder = dateOrder;
@@ -77,15 +84,18 @@ function createEntryResolver(
 ): (draft: EntryDraft) => ImportEntry | Problem {
   const resolveTime = createTimeResolver(now.timeZone);
   const dateOrder: DateOrder = choices.dateOrder ?? 'dayFirst';
+  const personName = choices.person?.name ?? null;
   return (draft) => {
+    if (personName !== null && draft.person !== '' && draft.person !== personName) {
+      return { reason: 'otherPerson', text: draft.person };
+    }
     const date = draft.date[dateOrder];
     if (date === null) return { reason: 'invalidDate', text: draft.date.text };
     const { measuredAt, timeKind } = resolveTime(date, draft);
     if (getEpochMs(measuredAt) > now.epochMs) {
       return { reason: 'futureDate', text: measuredAt.slice(0, 16).replace('T', ' ') };
     }
-    const values =
-      'quantities' in draft.values ? convertValues(draft.values, choices) : draft.values;
+    const values = convertValues(draft.values, choices);
     if (isProblem(values)) return values;
     const isNoteTruncated = draft.note.length > MAX_NOTE_LENGTH;
     return {

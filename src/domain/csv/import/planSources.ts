@@ -1,8 +1,11 @@
 import type { MealContext } from '../../readings/types';
+import { isMostly } from '../table/resolveRoles';
 import type { Column, ColumnRole } from '../table/types';
 import { parseMealContext } from '../vocabulary/mealTerms';
 import { findUnit } from '../vocabulary/unitTerms';
 import type { Unit } from '../vocabulary/unitTerms';
+
+import { MAX_SCALED_PRESSURE } from './pressureValues';
 
 export interface QuantityColumn {
   index: number;
@@ -17,6 +20,8 @@ export type SourceValues =
       systolicIndex: number | undefined;
       diastolicIndex: number | undefined;
       pulseIndex: number | undefined;
+      /** Whether most pressures read like 13/8. */
+      isScaled: boolean;
     }
   | { kind: 'glucose'; columns: QuantityColumn[]; context: MealContext | null }
   | { kind: 'weight'; columns: QuantityColumn[] }
@@ -55,6 +60,11 @@ function findCompanion(
     : (candidates.find((candidate) => candidate > index) ?? candidates.at(-1));
 }
 
+function isScaledPressureCell(cell: string): boolean {
+  const leadingNumber = parseInt(cell, 10);
+  return leadingNumber > 0 && leadingNumber <= MAX_SCALED_PRESSURE;
+}
+
 function planPressures(columns: readonly Column[]): PositionedValues[] {
   const systolicIndexes = findColumnIndexes(columns, 'systolic');
   const diastolicIndexes = findColumnIndexes(columns, 'diastolic');
@@ -84,6 +94,7 @@ function planPressures(columns: readonly Column[]): PositionedValues[] {
       systolicIndex,
       diastolicIndex,
       pulseIndex: findPulseIndex(pairNumber),
+      isScaled: isMostly(columns[systolicIndex ?? -1]?.sampleCells ?? [], isScaledPressureCell),
     },
   }));
   const lonePulses = pulseIndexes
@@ -95,6 +106,7 @@ function planPressures(columns: readonly Column[]): PositionedValues[] {
         systolicIndex: undefined,
         diastolicIndex: undefined,
         pulseIndex: index,
+        isScaled: false,
       },
     }));
   return [...pressures, ...lonePulses];

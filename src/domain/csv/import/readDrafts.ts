@@ -1,20 +1,16 @@
 import { forEachInChunks } from '../../progress';
 import type { ProgressListener } from '../../progress';
-import { createDateTimeParser } from '../cells/dateTime';
-import type { DateTimeParser, ParsedDateTime } from '../cells/dateTime';
 import { isEmptyCell } from '../cells/emptyCell';
-import { detectNumericTimeStyle, isMeridiemCell, parseTimeCell } from '../cells/time';
-import type { ParsedTime } from '../cells/time';
 import { unescapeFormula } from '../formulaEscape';
-import { memoizeByText } from '../memoizeByText';
 import type { CsvRow, CsvTable } from '../table/types';
-import { DERIVED_TERMS, UTC_TERMS } from '../vocabulary/headerTerms';
-import { toWords } from '../vocabulary/terms';
 
 import { createCellReader } from './cellReader';
+import { createPressurePairer } from './pairPressures';
 import { findColumnIndexes, planSources } from './planSources';
 import type { Source } from './planSources';
+import { createDateTimeReader } from './readDateTime';
 import { getCell, readValues } from './readValues';
+import { createRowLabelReader } from './rowLabels';
 import { isProblem } from './types';
 import type { EntryDraft, Problem, SkippedRow } from './types';
 
@@ -27,56 +23,6 @@ type Row = readonly string[];
 
 /** Terminal escape sequences, and control characters other than tabs and line ends. */
 const CONTROL_CHARACTER_PATTERN = /\x1B\[[\d;]*m|[\0-\x08\x0B-\x1F\x7F]/g;
-const DIGIT_PATTERN = /[\d０-９]/;
-const MIDNIGHT = '00:00:00';
-
-function isUtcHeader(header: string): boolean {
-  return UTC_TERMS.test(toWords(header)) && !/(?:utc|gmt) ?[+-]/i.test(header);
-}
-
-/** Returns null for a cell that gives no time, such as `morning`. */
-function createTimeCellParser(
-  sampleCells: readonly string[],
-  parseDateTime: DateTimeParser,
-): (cell: string) => ParsedTime | 'invalid' | null {
-  const style = detectNumericTimeStyle(sampleCells);
-  return memoizeByText((cell) => {
-    // A row of averages is not a measurement.
-    if (!DIGIT_PATTERN.test(cell)) return DERIVED_TERMS.test(toWords(cell)) ? 'invalid' : null;
-    // A spreadsheet can save a time together with its day zero, 1899-12-30.
-    const time = parseTimeCell(cell, style) ?? parseDateTime(cell.replace('1899', '1900'))?.time;
-    return time ?? 'invalid';
-  });
-}
-
-function createDateTimeReader(
-  { columns }: CsvTable,
-  { dateIndex, timeIndex, meridiemIndex }: Source,
-): (row: Row) => ParsedDateTime | Problem {
-  const parseDateTime = createDateTimeParser();
-  const timeColumn = columns[timeIndex ?? -1];
-  const parseTime = createTimeCellParser(timeColumn?.sampleCells ?? [], parseDateTime);
-  const isUtc = [columns[dateIndex ?? -1], timeColumn].some((column) =>
-    isUtcHeader(column?.header ?? ''),
-  );
-
-  return (row) => {
-    const dateCell = getCell(row, dateIndex);
-    const timeCell = getCell(row, timeIndex);
-    const meridiemCell = getCell(row, meridiemIndex).trim();
-    const meridiem = meridiemCell !== '' && isMeridiemCell(meridiemCell) ? ` ${meridiemCell}` : '';
-    const dateTime = parseDateTime(dateCell.includes(':') ? dateCell + meridiem : dateCell);
-    if (dateTime === null) {
-      return { reason: isEmptyCell(dateCell) ? 'missingDate' : 'invalidDate', text: dateCell };
-    }
-    // A time beside the date wins, except midnight, which programs write for a date alone.
-    const hasOwnTime = dateTime.time !== null && dateTime.time.clockTime !== MIDNIGHT;
-    const time = (hasOwnTime ? null : parseTime(timeCell + meridiem)) ?? dateTime.time;
-    if (time === 'invalid') return { reason: 'invalidTime', text: timeCell };
-    const utcTime = isUtc && time?.utcOffset === null ? { ...time, utcOffset: 'Z' } : time;
-    return { date: dateTime.date, time: utcTime };
-  };
-}
 
 function readNote(table: CsvTable, row: Row, source: Source): string {
   if (table.isOwnExport) return unescapeFormula(getCell(row, source.noteIndexes[0]));
@@ -111,10 +57,13 @@ export async function readDrafts(
   onProgress: ProgressListener,
 ): Promise<void> {
   const reader = createCellReader(table.columns);
+  const labelReader = createRowLabelReader(table.columns);
+  const pressurePairer = createPressurePairer(reader);
+  const [personIndex] = findColumnIndexes(table.columns, 'person');
   const [timeZoneIndex] = findColumnIndexes(table.columns, 'timeZone');
   const sources = planSources(table.columns).map((source) => ({
     source,
-    readDateTime: createDateTimeReader(table, source),
+    readDateTime: createDateTimeReader(table.columns, source),
   }));
 
   function skip(lineNumber: number, problem: Problem): void {
@@ -124,15 +73,33 @@ export async function readDrafts(
   }
 
   function readRow({ lineNumber, cells }: CsvRow): void {
+    const dayPeriod = labelReader.readDayPeriod(cells);
+    // Every row is read for its date, which the rows below it may continue.
+    const datedSources = sources.map(({ source, readDateTime }) => ({
+      source,
+      dateTime: readDateTime(cells, dayPeriod),
+    }));
     if (hasExtraCells(table, cells)) return skip(lineNumber, { reason: 'extraCells', text: '' });
+    const summaryLabel = labelReader.readSummaryLabel(cells);
+    if (summaryLabel) return skip(lineNumber, { reason: 'summaryRow', text: summaryLabel });
+
+    const personCell = getCell(cells, personIndex);
+    const person = isEmptyCell(personCell) ? '' : personCell.trim();
     let hasMeasurement = false;
-    for (const { source, readDateTime } of sources) {
-      const values = readValues(reader, cells, source.values);
+    for (const { source, dateTime } of datedSources) {
+      let values = readValues(reader, cells, source.values);
       if (values === null) continue;
       hasMeasurement = true;
-      const dateTime = readDateTime(cells);
-      if (isProblem(dateTime)) skip(lineNumber, dateTime);
-      else if (isProblem(values)) skip(lineNumber, values);
+      if (isProblem(dateTime)) {
+        skip(lineNumber, dateTime);
+        continue;
+      }
+      if ('role' in values) {
+        const key = `${dateTime.date.text}|${dateTime.time?.clockTime}|${person}`;
+        values = pressurePairer.addComponent(key, { ...values, lineNumber }, cells);
+        if (values === null) continue;
+      }
+      if (isProblem(values)) skip(lineNumber, values);
       else {
         result.drafts.push({
           lineNumber,
@@ -141,6 +108,7 @@ export async function readDrafts(
           timeZoneText: getCell(cells, timeZoneIndex),
           isOwnExport: table.isOwnExport,
           note: readNote(table, cells, source),
+          person,
           values,
         });
       }
@@ -149,4 +117,5 @@ export async function readDrafts(
   }
 
   await forEachInChunks(table.rows, onProgress, readRow);
+  pressurePairer.listUnpairedRows().forEach((row) => result.skippedRows.push(row));
 }

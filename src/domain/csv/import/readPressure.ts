@@ -1,11 +1,11 @@
 import { isWithinRange, roundHalfUp } from '../../numbers';
-import { DIASTOLIC_LIMITS, SYSTOLIC_LIMITS } from '../../readings/bloodPressure';
 import { ENTERED_PULSE_LIMITS } from '../../readings/pulse';
 import type { ParsedCell, PressurePair } from '../cells/quantity';
 import type { Unit } from '../vocabulary/unitTerms';
 
 import type { CellReader } from './cellReader';
-import type { PressureValues, Problem, PulseValues } from './types';
+import { MAX_SCALED_PRESSURE, validatePressure } from './pressureValues';
+import type { DraftValues, PressureValues, Problem } from './types';
 
 interface PressureCells {
   systolic: string;
@@ -13,7 +13,17 @@ interface PressureCells {
   pulse: string;
   /** Whether the systolic cell holds both pressures. */
   isCombined: boolean;
+  /** Whether the column is mostly in cmHg or kPa. */
+  isScaled: boolean;
 }
+
+const EMPTY_CELLS: PressureCells = {
+  systolic: '',
+  diastolic: '',
+  pulse: '',
+  isCombined: false,
+  isScaled: false,
+};
 
 function readNumber(reader: CellReader, cell: string, unit: Unit): ParsedCell<number> {
   const quantity = reader.parseQuantity(cell);
@@ -42,8 +52,9 @@ function describePair({ systolic, diastolic, isCombined }: PressureCells): strin
 export function readPressure(
   reader: CellReader,
   row: readonly string[],
-  cells: PressureCells,
-): PressureValues | PulseValues | Problem | null {
+  filledCells: Partial<PressureCells>,
+): DraftValues | Problem | null {
+  const cells = { ...EMPTY_CELLS, ...filledCells };
   const pair = readPair(reader, cells);
   if (pair === 'invalid') return { reason: 'invalidValue', text: describePair(cells) };
   if (pair === 'incomplete') return { reason: 'incompletePressure', text: describePair(cells) };
@@ -60,19 +71,12 @@ export function readPressure(
     return pulse === null ? null : { metric: 'pulse', bpm: pulse, ...reader.readPulseDetails(row) };
   }
 
-  const systolic = roundHalfUp(pair.systolic);
-  const diastolic = roundHalfUp(pair.diastolic);
-  if (!isWithinRange(systolic, SYSTOLIC_LIMITS) || !isWithinRange(diastolic, DIASTOLIC_LIMITS)) {
-    return { reason: 'outOfLimits', text: describePair(cells) };
-  }
-  if (systolic <= diastolic) {
-    return { reason: 'systolicNotAboveDiastolic', text: describePair(cells) };
-  }
-  return {
+  const values: PressureValues = {
     metric: 'bloodPressure',
-    systolic,
-    diastolic,
+    ...pair,
     pulse,
     ...reader.readPressureDetails(row),
   };
+  if (cells.isScaled && pair.systolic <= MAX_SCALED_PRESSURE) return { ...values, isScaled: true };
+  return validatePressure(values, describePair(cells));
 }

@@ -1,17 +1,18 @@
 import type { MealContext } from '../../readings/types';
 import { isEmptyCell } from '../cells/emptyCell';
+import { POUNDS_PER_STONE } from '../cells/quantity';
 import type { Quantity } from '../cells/quantity';
 import { getRoleOfUnit } from '../table/classifyHeader';
 
 import type { CellReader } from './cellReader';
 import type { QuantityColumn, SourceValues } from './planSources';
 import { readPressure } from './readPressure';
-import type { EntryDraft, Problem } from './types';
+import type { DraftValues, PressureComponent, Problem } from './types';
 
 type Row = readonly string[];
 
 /** Null when the row has nothing in these columns. */
-type ValuesResult = EntryDraft['values'] | Problem | null;
+type ValuesResult = DraftValues | PressureComponent | Problem | null;
 
 export function getCell(row: Row, index: number | undefined): string {
   return index === undefined ? '' : (row[index] ?? '');
@@ -56,6 +57,17 @@ function readGlucose(
   return { metric: 'glucose', quantities, context: headerContext ?? reader.readMealContext(row) };
 }
 
+/** Beside whole stones, fewer than 14 pounds are the remainder and not the same weight again. */
+function combineStonesAndPounds(quantities: Quantity[]): Quantity[] {
+  const stones = quantities.find(({ value, unit }) => unit === 'st' && Number.isInteger(value));
+  const pounds = quantities.find(({ value, unit }) => unit === 'lb' && value < POUNDS_PER_STONE);
+  if (!stones || !pounds) return quantities;
+  return [
+    { value: stones.value * POUNDS_PER_STONE + pounds.value, unit: 'lb' },
+    ...quantities.filter((quantity) => quantity !== stones && quantity !== pounds),
+  ];
+}
+
 function readWeight(
   reader: CellReader,
   row: Row,
@@ -65,7 +77,7 @@ function readWeight(
   if (!Array.isArray(quantities)) return quantities;
   return {
     metric: 'bmi',
-    quantities,
+    quantities: combineStonesAndPounds(quantities),
     heightCm: reader.readHeightCm(row),
     inputUnits: reader.readInputUnits(row),
   };
@@ -88,22 +100,12 @@ function readTypedValue(reader: CellReader, row: Row, column: QuantityColumn): V
         ? readGlucose(reader, row, [column], null)
         : readWeight(reader, row, [column]);
     case 'bloodPressure':
-      return readPressure(reader, row, {
-        systolic: cell,
-        diastolic: '',
-        pulse: '',
-        isCombined: true,
-      });
+      return readPressure(reader, row, { systolic: cell, isCombined: true });
     case 'pulse':
-      return readPressure(reader, row, {
-        systolic: '',
-        diastolic: '',
-        pulse: cell,
-        isCombined: false,
-      });
+      return readPressure(reader, row, { pulse: cell });
     case 'systolic':
     case 'diastolic':
-      return { reason: 'incompletePressure', text: cell };
+      return { role, cell };
     case 'controlFlag':
       return { reason: 'controlTest', text: '' };
     default:
@@ -119,6 +121,7 @@ export function readValues(reader: CellReader, row: Row, source: SourceValues): 
         diastolic: getCell(row, source.diastolicIndex),
         pulse: getCell(row, source.pulseIndex),
         isCombined: source.systolicIndex === source.diastolicIndex,
+        isScaled: source.isScaled,
       });
     case 'glucose':
       return readGlucose(reader, row, source.columns, source.context);

@@ -11,7 +11,7 @@ import type { UnitSystem } from '../../settings';
 import type { DateCandidates, DateOrder } from '../cells/calendarDate';
 import type { Quantity } from '../cells/quantity';
 import type { ParsedTime } from '../cells/time';
-import type { ImportedGlucoseUnit, WeightUnit } from '../vocabulary/unitTerms';
+import type { ImportedGlucoseUnit, ScaledPressureUnit, WeightUnit } from '../vocabulary/unitTerms';
 
 export type SkipReason =
   | 'missingDate'
@@ -25,7 +25,9 @@ export type SkipReason =
   | 'systolicNotAboveDiastolic'
   | 'conflictingValues'
   | 'extraCells'
-  | 'controlTest';
+  | 'controlTest'
+  | 'summaryRow'
+  | 'otherPerson';
 
 export interface Problem {
   reason: SkipReason;
@@ -37,10 +39,13 @@ export interface SkippedRow extends Problem {
   lineNumber: number;
 }
 
-export interface PressureValues {
-  metric: 'bloodPressure';
+export interface Pressures {
   systolic: number;
   diastolic: number;
+}
+
+export interface PressureValues extends Pressures {
+  metric: 'bloodPressure';
   pulse: number | null;
   position: Position | null;
   arm: Arm | null;
@@ -93,6 +98,19 @@ export type UnconvertedValues =
       inputUnits: UnitSystem | null;
     };
 
+/** A blood pressure in cmHg or kPa. */
+export interface ScaledPressureValues extends PressureValues {
+  isScaled: true;
+}
+
+export type DraftValues = PressureValues | ScaledPressureValues | PulseValues | UnconvertedValues;
+
+/** One of the two pressures, in a table that has one value per row. */
+export interface PressureComponent {
+  role: 'systolic' | 'diastolic';
+  cell: string;
+}
+
 /** A measurement before the date order and the units are settled. */
 export interface EntryDraft {
   lineNumber: number;
@@ -102,13 +120,18 @@ export interface EntryDraft {
   timeZoneText: string;
   isOwnExport: boolean;
   note: string;
-  values: PressureValues | PulseValues | UnconvertedValues;
+  /** The cell of a person column, or an empty string. */
+  person: string;
+  values: DraftValues;
 }
 
 export interface ImportAnswers {
   dateOrder?: DateOrder;
   glucoseUnit?: ImportedGlucoseUnit;
   weightUnit?: WeightUnit;
+  pressureUnit?: ScaledPressureUnit;
+  /** A null name keeps the readings of every person. */
+  person?: { name: string | null };
 }
 
 /** What the file leaves open. A question stays here once it is answered. */
@@ -116,6 +139,8 @@ export interface ImportQuestions {
   dateOrder?: { options: DateOrder[]; example: DateCandidates };
   glucoseUnit?: { exampleValue: number };
   weightUnit?: { exampleValue: number };
+  pressureUnit?: { example: Pressures };
+  person?: { options: string[] };
 }
 
 export function isProblem(result: object): result is Problem {

@@ -58,6 +58,7 @@ export function classifyHeader(header: string): HeaderRole | null {
   if (words === '') return null;
   if (GRAMS_PATTERN.test(header)) return 'ignored';
   if (terms.TIME_ZONE_TERMS.test(words)) return 'timeZone';
+  if (terms.PERSON_HEADER_PATTERN.test(words)) return 'person';
   if (terms.CONTROL_TERMS.test(words)) return 'controlFlag';
   if (terms.NOTE_TERMS.test(words)) return 'note';
   if (terms.DERIVED_TERMS.test(words) || terms.UNRELATED_TERMS.test(words)) return 'ignored';

@@ -1,7 +1,7 @@
 import { createDateTimeParser } from '../cells/dateTime';
 import { isEmptyCell } from '../cells/emptyCell';
 import { isPressureCell, isQuantityCell } from '../cells/quantity';
-import { isMeridiemCell, parseTimeCell } from '../cells/time';
+import { isClockCell, isMeridiemCell } from '../cells/time';
 import { findExportLabelKey } from '../vocabulary/exportLabels';
 import { BEDTIME_TERMS, DATE_TERMS, TIME_TERMS } from '../vocabulary/headerTerms';
 import { parseMealContext } from '../vocabulary/mealTerms';
@@ -30,10 +30,6 @@ function sampleColumn(rows: readonly CsvRow[], columnIndex: number): string[] {
   return cells;
 }
 
-function isClockCell(cell: string): boolean {
-  return /\d[:：h時]\d/.test(cell) && parseTimeCell(cell, 'hour') !== null;
-}
-
 function isMeasurementName(cell: string): boolean {
   const role = /\d/.test(cell) ? null : classifyHeader(cell);
   return role !== 'value' && isMeasurementRole(role);
@@ -51,11 +47,15 @@ function refineRole({ header, role, sampleCells }: ColumnDraft): HeaderRole | nu
     (namesDate || (!isMeasurementRole(role) && !isQuantityCell(cell)));
 
   if (isMostly(sampleCells, isDateCell)) return 'date';
-  if (isMostly(sampleCells, isClockCell)) return 'time';
+  if (isMostly(sampleCells, isClockCell)) {
+    const hasDateHeadings = parseDateTime(sampleCells[0] ?? '')?.time === null;
+    return hasDateHeadings && isDateCell(sampleCells[0] ?? '') ? 'date' : 'time';
+  }
   if (isMostly(sampleCells, isMeridiemCell)) return 'meridiem';
   if (isMostly(sampleCells, (cell) => parseMealContext(cell) !== null)) return 'mealContext';
   if (isMostly(sampleCells, (cell) => !/\d/.test(cell) && parseUnit(cell) !== null)) return 'unit';
-  if (role === null && sampleCells.some(isMeasurementName)) return 'type';
+  if ((role === null || role === 'person') && sampleCells.some(isMeasurementName)) return 'type';
+  if (role === 'person') return role;
   if (role === 'time' && BEDTIME_TERMS.test(words)) return null;
   if (role === 'time') return sampleCells.some((cell) => /\d/.test(cell)) ? role : null;
   if (role === 'date') {

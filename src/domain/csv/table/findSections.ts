@@ -4,6 +4,7 @@ import { createDateTimeParser } from '../cells/dateTime';
 import { isEmptyCell } from '../cells/emptyCell';
 import { isPressureCell, isQuantityCell } from '../cells/quantity';
 import { memoizeByText } from '../memoizeByText';
+import { findDayPeriod } from '../vocabulary/dayPeriodTerms';
 import { DERIVED_TERMS } from '../vocabulary/headerTerms';
 import { parseMealContext } from '../vocabulary/mealTerms';
 import { toWords } from '../vocabulary/terms';
@@ -70,6 +71,7 @@ function mergeHeaders(upperCells: readonly string[], lowerCells: readonly string
     groupName = upper || groupName;
     if (isEmptyCell(lower)) return upper;
     const lowerRole = classifyHeader(lower);
+    if (lowerRole === 'time' && findDayPeriod(groupName) !== null) return `${groupName} ${lower}`;
     const isQualifier =
       DERIVED_TERMS.test(toWords(groupName)) || parseMealContext(groupName) !== null;
     if (parseUnit(lower) !== null || lowerRole === 'mealFlag')

@@ -1,4 +1,5 @@
-export const MAX_CSV_BYTES = 20 * 1024 * 1024;
+export const MAX_CSV_MEGABYTES = 20;
+export const MAX_CSV_BYTES = MAX_CSV_MEGABYTES * 1024 * 1024;
 export const MAX_CSV_ROW_COUNT = 200_000;
 
 export type CsvRefusalReason =

@@ -1,4 +1,5 @@
 import { isPressureCell, isQuantityCell, parseQuantity } from '../cells/quantity';
+import { findDayPeriod } from '../vocabulary/dayPeriodTerms';
 import * as terms from '../vocabulary/headerTerms';
 import { parseMealContext } from '../vocabulary/mealTerms';
 import { toWords } from '../vocabulary/terms';
@@ -108,7 +109,9 @@ function resolveRole(draft: ColumnDraft, drafts: readonly ColumnDraft[]): Column
  */
 function ignoreRedundantColumns(columns: Column[], role: 'date' | 'time'): void {
   const namesRole = (column: Column): boolean =>
-    isNamed(column, terms.DATE_TERMS) || isNamed(column, terms.TIME_TERMS);
+    isNamed(column, terms.DATE_TERMS) ||
+    isNamed(column, terms.TIME_TERMS) ||
+    findDayPeriod(column.header) !== null;
   const hasNamedColumn = columns.some((column) => column.role === role && namesRole(column));
   const groups: Column[][] = [[]];
   for (const column of columns) {

@@ -23,6 +23,7 @@ export const ASSIGNABLE_ROLES = [
   'unit',
   'type',
   'mealContext',
+  'person',
   'note',
 ] as const;
 

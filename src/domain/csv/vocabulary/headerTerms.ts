@@ -80,7 +80,7 @@ export const HEIGHT_TERMS = compileTerms(
 export const NOTE_TERMS = compileTerms(
   'note, notes, comment*, remark*, memo, заметк*, примечани*, комментари*, izoh*, eslatma*, qayd*',
   'not, notlar, notu, açıklama*, yorum*, notiz*, kommentar*, bemerkung*, anmerkung*, remarque*',
-  'nota, notas, comentario*, observa*, annotazion*, osservazion*, anotaç*, メモ, 備考, コメント',
+  'nota, notas, comentario*, observa*, annotazion*, osservazion*, anotaç*, obs, メモ, 備考, コメント',
 );
 
 export const VALUE_TERMS = compileTerms(
@@ -121,6 +121,25 @@ export const DERIVED_TERMS = compileTerms(
   'farq*, ortalama*, hedef*, fark*, *durchschnitt*, mittel*, *ziel*, *grenz*, *änderung, moyen*',
   'objectif*, cible, écart, variation, media, medio, promedio, objetivo, meta, diferen*, variaci*',
   'obiettivo, variazione, variação, alvo, 平均, 目標, 増減, 前日比, 差',
+);
+
+/** Labels of a row that is computed from other rows. */
+export const SUMMARY_TERMS = compileTerms(
+  'average*, avg, mean, median, total, min, max, minimum, maximum, target, goal, средн*, итог*',
+  'o‘rtacha, ortalama*, toplam, *durchschnitt*, *mittelwert*, moyenne*, media, promedio, totale',
+  '平均, 合計, 目標',
+);
+
+/** Matches a whole header, since `Device name` is not a person. */
+export const PERSON_HEADER_PATTERN = new RegExp(
+  `^(?:${
+    compileTerms(
+      'user, person, patient, profile, member, name, who, пользователь, пациент, имя, кто',
+      'foydalanuvchi, bemor, ism, kullanıcı, kişi, hasta, isim, benutzer, nutzer, utilisateur',
+      'personne, nom, prénom, usuario, persona, paciente, nombre, utente, paziente, nome, pessoa',
+      'ユーザー, 利用者, 名前, 氏名',
+    ).source
+  })(?: (?:name|id|no|nr|number))?$`,
 );
 
 /** Marks a column that names a measurement or a date but holds something else. */

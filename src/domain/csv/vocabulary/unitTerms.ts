@@ -6,15 +6,24 @@ export type ImportedGlucoseUnit = (typeof IMPORTED_GLUCOSE_UNITS)[number];
 export const WEIGHT_UNITS = ['kg', 'lb', 'st'] as const;
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
+/** The units in which a pressure reads like 13/8. */
+export const SCALED_PRESSURE_UNITS = ['cmHg', 'kPa'] as const;
+export type ScaledPressureUnit = (typeof SCALED_PRESSURE_UNITS)[number];
+
 export type Unit = ImportedGlucoseUnit | WeightUnit | 'mmHg' | 'bpm' | 'cm';
 
 const UNIT_TERMS: readonly (readonly [Unit, RegExp])[] = [
   ['mgDl', compileTerms('mg dl, mg, мг дл')],
   ['mmolL', compileTerms('mmol l, mmol, ммоль л, ммоль')],
   ['gL', compileTerms('g l, г л')],
-  ['kg', compileTerms('kg, kgs, weightkg, kilos, kilogram*, кг, キロ')],
+  ['kg', compileTerms('kg, kgs, weightkg, kilos, kilogram, kilograms, kilogramm, кг, キロ')],
   ['st', compileTerms('st, stone, stones')],
-  ['lb', compileTerms('lb, lbs, weightlb*, pound*, фунт*, funt, livres, libra*, libbre, ポンド')],
+  [
+    'lb',
+    compileTerms(
+      'lb, lbs, weightlb*, pound, pounds, фунт, фунты, фунтов, funt, livres, libra, libras, libbre, ポンド',
+    ),
+  ],
   ['mmHg', compileTerms('mm hg, мм рт ст, мм рт, mm sim ust')],
   ['bpm', compileTerms('bpm, beats min, count min, уд мин, lpm, ppm, spm, 拍 分, 回 分, 拍')],
   ['cm', compileTerms('cm, см, sm')],
