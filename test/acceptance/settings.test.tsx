@@ -135,6 +135,23 @@ describe('Delete all data', () => {
     expect(await readStoredReadings(services, 'bloodPressure')).toEqual([]);
   });
 
+  it('withdraws Undo as soon as the deletion starts', async () => {
+    const { files } = await renderApp({ bloodPressure: [buildBPReading()] });
+    jest.spyOn(files, 'deleteCachedFiles').mockReturnValueOnce(new Promise(() => {}));
+    await press(/^Blood pressure/);
+    await press(/^\d+\/\d+ mmHg/);
+    await press(/^Delete/);
+    await press('Back');
+    await press('Settings', 'tab');
+    await press('Delete all data');
+    await enterText('Type DELETE to confirm', 'delete');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+
+    await press('Delete everything');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
   it('says that nothing changed when the write fails', async () => {
     const services = await typeWord('delete');
     services.storage.failsWrites = true;

@@ -10,7 +10,7 @@ import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { TextField } from '../../components/common/TextField';
 import { isConfirmationWord } from '../../domain/confirmationWord';
-import { showFlashMessage } from '../../hooks/flashMessage';
+import { hideFlashMessage, showFlashMessage } from '../../hooks/flashMessage';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -44,6 +44,8 @@ export function DeleteAllDataScreen({ navigation }: ScreenProps<'DeleteAllData'>
   }
 
   const { save: deleteData, isSaving } = useSave(async () => {
+    // An Undo or a retry that is still shown would write its record into the new diary.
+    hideFlashMessage();
     showResult(await dispatch(deleteAllData()));
     system.playHaptic('warning');
   });
