@@ -15,8 +15,9 @@ export const selectIsBackupDue = createSelector(
     (state: RootState) => state.diary.glucose,
     (state: RootState) => state.diary.bmi,
     (state: RootState) => state.diary.doses,
+    (state: RootState) => state.diary.imports,
     selectBackupStatus,
   ],
-  (bloodPressure, pulse, glucose, bmi, doses, backupStatus) =>
-    isBackupDue({ bloodPressure, pulse, glucose, bmi, doses, backupStatus }),
+  (bloodPressure, pulse, glucose, bmi, doses, imports, backupStatus) =>
+    isBackupDue({ bloodPressure, pulse, glucose, bmi, doses, imports, backupStatus }),
 );

@@ -41,6 +41,24 @@ it('is due again after 30 more days of readings', () => {
   );
 });
 
+it.each([
+  ['2027-01-09T04:00:00.000Z', false],
+  ['2027-01-11T04:00:00.000Z', true],
+])(
+  'with old readings imported at %s and a backup on 2027-01-10 returns %s',
+  (importedAt, expected) => {
+    const diary = buildDiary({
+      bloodPressure: ['2024-01-01', '2024-06-01'].map((date) =>
+        buildBPReading({ measuredAt: `${date}T08:00:00+05:00`, importId: 'import' }),
+      ),
+      imports: [{ id: 'import', fileName: 'old.csv', readingCount: 2, importedAt }],
+      backupStatus: { lastBackupAt: '2027-01-10T04:00:00.000Z', suggestionDismissedAt: null },
+    });
+
+    expect(isBackupDue(diary)).toBe(expected);
+  },
+);
+
 it('counts all metrics together', () => {
   const diary = buildDiary({
     bloodPressure: [buildBPReading({ measuredAt: '2026-12-01T08:00:00+05:00' })],
