@@ -40,6 +40,11 @@ describe('page 1', () => {
     expect(firstPage).toContain('Range | 118–140 | 70–90');
   });
 
+  it('has the average of the pulses recorded with a pressure', () => {
+    const readings = [60, null, 71].map((pulse) => buildPressure('05T07:30', '120/80', { pulse }));
+    expect(readText({ bloodPressure: readings })).toContain('Pulse · BPM | 66 | 2 readings');
+  });
+
   it('has the share of each category', () => {
     expect(firstPage).toContain(
       'Low | 0% (0) | Normal | 25% (1) | Elevated | 25% (1) | Stage 1 | 25% (1) | Stage 2 | 25% (1) | Crisis | 0% (0)',

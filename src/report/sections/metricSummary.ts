@@ -1,3 +1,5 @@
+import { mean } from 'd3-array';
+
 import { createChartData } from '../../domain/charts/chartPoints';
 import { getWallClockMs } from '../../domain/dates/timestamp';
 import type { DayPart } from '../../domain/dates/timestamp';
@@ -5,7 +7,7 @@ import { HOME_THRESHOLDS } from '../../domain/monitoring/result';
 import { SESSION_WINDOWS } from '../../domain/monitoring/sessionWindow';
 import { calculateStatistics } from '../../domain/readings/statistics';
 import type { Statistics } from '../../domain/readings/statistics';
-import type { Metric, Reading } from '../../domain/readings/types';
+import type { BPReading, Metric, Reading } from '../../domain/readings/types';
 import { joinDetails } from '../../i18n/doseText';
 import type { Formatter } from '../../i18n/formatter';
 import { createMetricDefinition } from '../../i18n/metrics/metricDefinition';
@@ -67,6 +69,23 @@ function listFigures(
     ...groups,
     ...breakdowns,
     { label: t('report.document.range'), values: ranges },
+  ];
+}
+
+/** The pulse that the monitor showed with each pressure. Empty when none was recorded. */
+function listMonitorPulseFigures(
+  readings: readonly BPReading[],
+  { t, formatNumber }: Formatter,
+): Figure[] {
+  const pulses = readings.map(({ pulse }) => pulse).filter((pulse) => pulse !== null);
+  const averagePulse = mean(pulses);
+  if (averagePulse === undefined) return [];
+  return [
+    {
+      label: joinDetails([t('readings.metric.pulse'), t('readings.unit.bpm')]),
+      values: [formatNumber(averagePulse)],
+      caption: t('readings.count', { count: pulses.length }),
+    },
   ];
 }
 
@@ -132,6 +151,9 @@ export function prepareMetricSummary(
     metric === 'bloodPressure' ? addPressureLines(plainChart, content, context) : plainChart;
   const bucketNote = bucketPeriod === null ? '' : formatter.t(`history.bucket.${bucketPeriod}`);
   const figures = listFigures(metric, readings, statistics, formatter);
+  if (metric === 'bloodPressure') {
+    figures.push(...listMonitorPulseFigures(content.readings.bloodPressure, formatter));
+  }
   const details = listDetails(metric, content, context);
 
   return (chartHeightPx) =>
