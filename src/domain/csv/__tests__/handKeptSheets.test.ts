@@ -47,8 +47,20 @@ describe('12-hour times without AM or PM', () => {
     'Date,Morning,,Evening,\n,Time,BP,Time,BP\n2026-03-14,7:05,131/84,8:30,128/80',
     'Date,Morning,BP,Evening,BP\n2026-03-14,7:05,131/84,8:30,128/80',
     'Date,Part,Time,BP\n2026-03-14,Morning,7:05,131/84\n2026-03-14,Evening,8:30,128/80',
+    'Date,Time,BP,When\n2026-03-14,7:05,131/84,Morning\n2026-03-14,8:30,128/80,Evening',
   ])('take the half of the day from %j', async (file) => {
     expect(await listEntries(file)).toEqual(['2026-03-14T07:05 131/84', '2026-03-14T20:30 128/80']);
+  });
+
+  it('read 11 in a PM column as 23', async () => {
+    expect(await listEntries('Date,PM time,BP\n2026-03-14,11:05,131/84')).toEqual([
+      '2026-03-14T23:05 131/84',
+    ]);
+  });
+
+  it('ignore a label beside a column that has 24-hour times', async () => {
+    const file = 'Date,Time,BP,Pills\n2026-03-14,7:05,131/84,Evening\n2026-03-14,19:05,128/80,';
+    expect(await listEntries(file)).toEqual(['2026-03-14T07:05 131/84', '2026-03-14T19:05 128/80']);
   });
 
   it('leave a time after midnight in an evening column as written', async () => {
@@ -65,6 +77,11 @@ it.each(['Moyenne', 'Daily average', 'Max', '平均'])(
     expect(await listSkipReasons(file)).toEqual(['3 summaryRow']);
   },
 );
+
+it('does not take the time of a dose for that of a measurement', async () => {
+  const file = 'Date,Time,Medication time,Weight (kg)\n2026-03-14,705,8:00,80';
+  expect(await listEntries(file)).toEqual(['2026-03-14T07:05 80 kg']);
+});
 
 it.each(['Stones,Pounds', 'Weight (st),Weight (lb)'])('adds the columns %s', async (header) => {
   expect(await listEntries(`Date,${header}\n2026-03-14,12,11\n2026-03-21,13,0`)).toEqual([

@@ -1,3 +1,4 @@
+import { isWithinRange } from '../../numbers';
 import type { DateCandidates } from '../cells/calendarDate';
 import { createDateTimeParser } from '../cells/dateTime';
 import type { DateTimeParser, ParsedDateTime } from '../cells/dateTime';
@@ -24,8 +25,13 @@ type DateTimeReader = (
 const DIGIT_PATTERN = /[\d０-９]/;
 const DITTO_PATTERN = /^\s*(?:["”„〃]|''|-\/\/-|-"-|同上)\s*$/;
 const MIDNIGHT = '00:00:00';
-/** An earlier hour in an evening column can be a measurement after midnight. */
-const FIRST_PM_HOURS = { afternoon: 1, evening: 4 };
+/** The hours of a 12-hour clock that are PM: 11 at midday and 1 in the evening are not. */
+const PM_HOURS = {
+  midday: { min: 1, max: 5 },
+  afternoon: { min: 1, max: 11 },
+  evening: { min: 4, max: 11 },
+};
+const LATE_24_HOUR_PATTERN = /^(?:1[3-9]|2[0-3])(?!\d)/;
 
 function isUtcHeader(header: string): boolean {
   return UTC_TERMS.test(toWords(header)) && !/(?:utc|gmt) ?[+-]/i.test(header);
@@ -49,9 +55,7 @@ function createTimeCellParser(
 function addMeridiem(timeCell: string, period: DayPeriod | null): string {
   if (period === null || period === 'morning') return timeCell;
   const hour = Number(/^\s*([1-9]\d?)(?:[:.]\d{2}){0,2}\s*$/.exec(timeCell)?.[1]);
-  // Midday columns also hold times just before noon.
-  const lastHour = period === 'afternoon' ? 10 : 11;
-  return hour >= FIRST_PM_HOURS[period] && hour <= lastHour ? `${timeCell.trim()} pm` : timeCell;
+  return isWithinRange(hour, PM_HOURS[period]) ? `${timeCell.trim()} pm` : timeCell;
 }
 
 /**
@@ -66,6 +70,7 @@ export function createDateTimeReader(
   const timeColumn = columns[timeIndex ?? -1];
   const parseTime = createTimeCellParser(timeColumn?.sampleCells ?? [], parseDateTime);
   const columnPeriod = findDayPeriod(timeColumn?.header ?? '');
+  const uses24HourClock = timeColumn?.sampleCells.some((cell) => LATE_24_HOUR_PATTERN.test(cell));
   const isUtc = [columns[dateIndex ?? -1], timeColumn].some((column) =>
     isUtcHeader(column?.header ?? ''),
   );
@@ -94,7 +99,8 @@ export function createDateTimeReader(
     const timeCell = getCell(row, timeIndex);
     const meridiemCell = getCell(row, meridiemIndex).trim();
     const meridiem = meridiemCell !== '' && isMeridiemCell(meridiemCell) ? ` ${meridiemCell}` : '';
-    const time = parseTime(addMeridiem(timeCell + meridiem, columnPeriod ?? rowPeriod));
+    const period = columnPeriod ?? (uses24HourClock ? null : rowPeriod);
+    const time = parseTime(addMeridiem(timeCell + meridiem, period));
 
     const dateTime = parseDateTime(dateCell.includes(':') ? dateCell + meridiem : dateCell);
     if (dateTime !== null) {

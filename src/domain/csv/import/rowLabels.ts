@@ -1,4 +1,5 @@
 import { memoizeByText } from '../memoizeByText';
+import { isMostly } from '../table/resolveRoles';
 import { isMeasurementRole } from '../table/types';
 import type { Column } from '../table/types';
 import { findDayPeriod } from '../vocabulary/dayPeriodTerms';
@@ -11,7 +12,7 @@ import { getCell } from './readValues';
 
 type Row = readonly string[];
 
-/** Reads the words to the left of a row's measurements, which say what kind of row it is. */
+/** Reads the words that say what kind of row it is. */
 export interface RowLabelReader {
   /** Returns a label such as `Average`, or null for a row of measurements. */
   readSummaryLabel: (row: Row) => string | null;
@@ -21,7 +22,6 @@ export interface RowLabelReader {
 const LABEL_PATTERN = /^\D{1,30}$/;
 
 export function createRowLabelReader(columns: readonly Column[]): RowLabelReader {
-  const measurementIndex = columns.findIndex(({ role }) => isMeasurementRole(role));
   const labelIndexes = findColumnIndexes(
     columns,
     'ignored',
@@ -29,14 +29,23 @@ export function createRowLabelReader(columns: readonly Column[]): RowLabelReader
     'time',
     'meridiem',
     'mealContext',
-  ).filter((index) => index < measurementIndex);
+  );
+  // To the right of the measurements, `Average` is a rating or a measuring mode.
+  const measurementIndex = columns.findIndex(({ role }) => isMeasurementRole(role));
+  const summaryIndexes = labelIndexes.filter((index) => index < measurementIndex);
+  const periodIndexes = labelIndexes.filter(
+    (index) =>
+      index < measurementIndex ||
+      isMostly(columns[index]?.sampleCells ?? [], (cell) => findDayPeriod(cell) !== null),
+  );
 
   function createReader<TValue extends string>(
+    indexes: readonly number[],
     parseLabel: (label: string) => TValue | null,
   ): (row: Row) => TValue | null {
     const parse = memoizeByText(parseLabel);
     return (row) => {
-      for (const index of labelIndexes) {
+      for (const index of indexes) {
         const cell = getCell(row, index);
         const value = LABEL_PATTERN.test(cell) ? parse(cell) : null;
         if (value !== null) return value;
@@ -46,7 +55,9 @@ export function createRowLabelReader(columns: readonly Column[]): RowLabelReader
   }
 
   return {
-    readSummaryLabel: createReader((label) => (SUMMARY_TERMS.test(toWords(label)) ? label : null)),
-    readDayPeriod: createReader(findDayPeriod),
+    readSummaryLabel: createReader(summaryIndexes, (label) =>
+      SUMMARY_TERMS.test(toWords(label)) ? label : null,
+    ),
+    readDayPeriod: createReader(periodIndexes, findDayPeriod),
   };
 }

@@ -68,7 +68,7 @@ export function classifyHeader(header: string): HeaderRole | null {
   const measurementRole = classifyMeasurement(words, header);
   if (measurementRole) return measurementRole;
   if (terms.DATE_TERMS.test(words)) return 'date';
-  if (terms.TIME_TERMS.test(words)) return 'time';
+  if (terms.TIME_TERMS.test(words)) return terms.MEDICATION_TERMS.test(words) ? 'ignored' : 'time';
   if (terms.HEIGHT_TERMS.test(words)) return unit === 'cm' ? 'height' : 'ignored';
   if (parseMealContext(header) !== null) return 'mealFlag';
   if (terms.TYPE_TERMS.test(words)) return 'type';

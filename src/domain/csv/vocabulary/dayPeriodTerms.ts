@@ -1,6 +1,6 @@
 import { compileTerms, toWords } from './terms';
 
-export type DayPeriod = 'morning' | 'afternoon' | 'evening';
+export type DayPeriod = 'morning' | 'midday' | 'afternoon' | 'evening';
 
 const DAY_PERIOD_TERMS: readonly (readonly [DayPeriod, RegExp])[] = [
   [
@@ -11,12 +11,10 @@ const DAY_PERIOD_TERMS: readonly (readonly [DayPeriod, RegExp])[] = [
     ),
   ],
   [
-    'afternoon',
-    compileTerms(
-      'pm, afternoon, noon, midday, днём, kunduz*, öğle*, mittag, mittags, nachmittag*, midi',
-      'mediodía, tarde, pomeriggio, 昼, 午後',
-    ),
+    'midday',
+    compileTerms('noon, midday, днём, kunduz*, öğle*, mittag, mittags, midi, mediodía, 昼'),
   ],
+  ['afternoon', compileTerms('pm, afternoon, nachmittag*, tarde, pomeriggio, 午後')],
   [
     'evening',
     compileTerms(

@@ -13,6 +13,12 @@ export const TIME_TERMS = compileTerms(
   'heure, hora, horario, ora, orario, tid, 時刻, 時間',
 );
 
+/** Beside a time term, these name the time of a dose and not of a measurement. */
+export const MEDICATION_TERMS = compileTerms(
+  'medic*, meds, pill*, tablet*, лекарств*, таблет*, dori*, ilaç*, medik*, einnahme*, farmac*',
+  'pastilla*, remédio*, 薬',
+);
+
 export const TIME_ZONE_TERMS = compileTerms(
   'time zone, tz, offset, часовой пояс, vaqt mintaqasi, saat dilimi, zeitzone, fuseau',
   'zona horaria, huso, fuso, タイムゾーン, 時差',
