@@ -78,6 +78,11 @@ it.each(['Moyenne', 'Daily average', 'Max', '平均'])(
   },
 );
 
+it('does not take the name of a meter for a summary label', async () => {
+  const file = 'Date,Meter,Glucose\n2026-03-14,Nova Max,99\n2026-03-15,Nova Max,104';
+  expect(await listEntries(file)).toHaveLength(2);
+});
+
 it('does not take the time of a dose for that of a measurement', async () => {
   const file = 'Date,Time,Medication time,Weight (kg)\n2026-03-14,705,8:00,80';
   expect(await listEntries(file)).toEqual(['2026-03-14T07:05 80 kg']);

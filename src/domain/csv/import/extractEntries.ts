@@ -36,9 +36,15 @@ const QUESTION_KEYS = ['dateOrder', 'glucoseUnit', 'weightUnit', 'pressureUnit',
 /** Keeps the question short enough to render when a column of other text is taken for people. */
 const MAX_PERSON_COUNT = 30;
 
+function isOtherPerson(person: string, answers: ImportAnswers): boolean {
+  const chosenName = answers.person?.name ?? null;
+  return chosenName !== null && person !== '' && person !== chosenName;
+}
+
 /** Settles the date order and the units from all rows, and lists what remains to be asked. */
 async function surveyDrafts(
   drafts: readonly EntryDraft[],
+  answers: ImportAnswers,
   now: ZonedTime,
   onProgress: ProgressListener,
 ): Promise<{ settled: ImportAnswers; questions: ImportQuestions }> {
@@ -48,8 +54,9 @@ async function surveyDrafts(
   const questions: ImportQuestions = {};
   await forEachInChunks(drafts, onProgress, ({ date, person, values }) => {
     if (person !== '' && people.size < MAX_PERSON_COUNT) people.add(person);
-    if ('isScaled' in values) questions.pressureUnit ??= { example: values };
     if (date.dayFirst !== date.monthFirst || date.dayFirst !== date.yearFirst) dates.add(date);
+    if (isOtherPerson(person, answers)) return;
+    if ('isScaled' in values) questions.pressureUnit ??= { example: values };
     if (values.metric !== 'glucose' && values.metric !== 'bmi') return;
     const [quantity] = values.quantities;
     if (quantity?.unit === null) unitlessValues[values.metric].push(quantity.value);
@@ -84,11 +91,8 @@ function createEntryResolver(
 ): (draft: EntryDraft) => ImportEntry | Problem {
   const resolveTime = createTimeResolver(now.timeZone);
   const dateOrder: DateOrder = choices.dateOrder ?? 'dayFirst';
-  const personName = choices.person?.name ?? null;
   return (draft) => {
-    if (personName !== null && draft.person !== '' && draft.person !== personName) {
-      return { reason: 'otherPerson', text: draft.person };
-    }
+    if (isOtherPerson(draft.person, choices)) return { reason: 'otherPerson', text: draft.person };
     const date = draft.date[dateOrder];
     if (date === null) return { reason: 'invalidDate', text: draft.date.text };
     const { measuredAt, timeKind } = resolveTime(date, draft);
@@ -130,6 +134,7 @@ export async function extractEntries(
   const { drafts, skippedRows } = result;
   const { settled, questions } = await surveyDrafts(
     drafts,
+    answers,
     now,
     scaleProgress(onProgress, READING_PROGRESS, SURVEY_PROGRESS),
   );

@@ -57,7 +57,7 @@ export async function readDrafts(
   onProgress: ProgressListener,
 ): Promise<void> {
   const reader = createCellReader(table.columns);
-  const labelReader = createRowLabelReader(table.columns);
+  const labelReader = createRowLabelReader(table);
   const pressurePairer = createPressurePairer(reader);
   const [personIndex] = findColumnIndexes(table.columns, 'person');
   const [timeZoneIndex] = findColumnIndexes(table.columns, 'timeZone');

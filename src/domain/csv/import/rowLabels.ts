@@ -1,7 +1,7 @@
 import { memoizeByText } from '../memoizeByText';
 import { isMostly } from '../table/resolveRoles';
 import { isMeasurementRole } from '../table/types';
-import type { Column } from '../table/types';
+import type { CsvTable } from '../table/types';
 import { findDayPeriod } from '../vocabulary/dayPeriodTerms';
 import type { DayPeriod } from '../vocabulary/dayPeriodTerms';
 import { SUMMARY_TERMS } from '../vocabulary/headerTerms';
@@ -21,7 +21,10 @@ export interface RowLabelReader {
 
 const LABEL_PATTERN = /^\D{1,30}$/;
 
-export function createRowLabelReader(columns: readonly Column[]): RowLabelReader {
+export function createRowLabelReader({ columns, rows }: CsvTable): RowLabelReader {
+  // A value that every row has, such as the meter `Nova Max`, labels none of them.
+  const isConstant = (index: number): boolean =>
+    rows.every(({ cells }) => cells[index] === rows[0]?.cells[index]);
   const labelIndexes = findColumnIndexes(
     columns,
     'ignored',
@@ -32,7 +35,9 @@ export function createRowLabelReader(columns: readonly Column[]): RowLabelReader
   );
   // To the right of the measurements, `Average` is a rating or a measuring mode.
   const measurementIndex = columns.findIndex(({ role }) => isMeasurementRole(role));
-  const summaryIndexes = labelIndexes.filter((index) => index < measurementIndex);
+  const summaryIndexes = labelIndexes.filter(
+    (index) => index < measurementIndex && !isConstant(index),
+  );
   const periodIndexes = labelIndexes.filter(
     (index) =>
       index < measurementIndex ||

@@ -140,7 +140,7 @@ export const SUMMARY_TERMS = compileTerms(
 export const PERSON_HEADER_PATTERN = new RegExp(
   `^(?:${
     compileTerms(
-      'user, person, patient, profile, member, name, who, пользователь, пациент, имя, кто',
+      'user, person, patient, profile, member, name, first name, vorname, who, пользователь, пациент, имя, кто',
       'foydalanuvchi, bemor, ism, kullanıcı, kişi, hasta, isim, benutzer, nutzer, utilisateur',
       'personne, nom, prénom, usuario, persona, paciente, nombre, utente, paziente, nome, pessoa',
       'ユーザー, 利用者, 名前, 氏名',
