@@ -61,6 +61,20 @@ export const SCENES: Scene[] = [
   { name: 'monitoring-home-ended', options: { contents: ENDED_WEEK } },
   { name: 'monitoring-active', options: { contents: ACTIVE_WEEK }, open: openWeek },
   {
+    name: 'monitoring-active-android',
+    options: { contents: ACTIVE_WEEK, platform: 'android' },
+    open: openWeek,
+  },
+  {
+    name: 'monitoring-home-reminders-off',
+    options: { contents: ACTIVE_WEEK },
+    open: ({ page }) =>
+      page.evaluate(() => {
+        previewFakes.notificationScheduler.state.permission = 'denied';
+        document.dispatchEvent(new Event('visibilitychange'));
+      }),
+  },
+  {
     name: 'monitoring-reminders-off',
     options: { sample: 'empty', time: AFTERNOON },
     async open(preview) {

@@ -1,6 +1,6 @@
 import { getToday } from '../domain/dates/timestamp';
 import type { DoseLog } from '../domain/doses/types';
-import { formatEarlierAnswer, joinList } from '../i18n/doseText';
+import { formatEarlierAnswer, formatNewAnswer } from '../i18n/doseText';
 import { undoAnswers } from '../store/thunks/doses';
 import type { ResponseResult } from '../store/thunks/notificationResponses';
 
@@ -19,24 +19,17 @@ export function useDoseFeedback(): (result: ResponseResult) => void {
   const { save: undo } = useSave((doses: DoseLog[]) => dispatch(undoAnswers(doses)));
 
   return (result) => {
+    const today = getToday(clock.getNow());
     switch (result.type) {
-      case 'answered': {
-        const names = joinList(
-          formatter,
-          result.doses.map((dose) => dose.medicationName),
-        );
-        const key = result.status === 'taken' ? 'markedTaken' : 'markedSkipped';
+      case 'answered':
         system.playHaptic('success');
         return showFlashMessage({
-          text: t(`medications.dose.${key}`, { names }),
+          text: formatNewAnswer(formatter, result, today),
           action: { label: t('common.undo'), onPress: () => undo(result.doses) },
         });
-      }
-      case 'alreadyAnswered': {
-        const today = getToday(clock.getNow());
+      case 'alreadyAnswered':
         system.playHaptic('warning');
         return showFlashMessage({ text: formatEarlierAnswer(formatter, result, today) });
-      }
       case 'notScheduled':
         return showFlashMessage({ text: t('medications.dose.notScheduled'), isError: true });
       case 'snoozed':

@@ -2,6 +2,7 @@ import { addDays } from '../domain/dates/localDate';
 import type { LocalDate, LocalTime, Weekday } from '../domain/dates/localDate';
 import { getLocalDate, getLocalTime } from '../domain/dates/timestamp';
 import type { Timestamp } from '../domain/dates/timestamp';
+import { isScheduledDose } from '../domain/doses/schedule';
 import type { ScheduledDose } from '../domain/doses/schedule';
 import type { DoseAnswer } from '../domain/doses/status';
 import type { DoseLog, Schedule } from '../domain/doses/types';
@@ -29,7 +30,9 @@ export function formatWeekday(formatter: Formatter, weekday: Weekday, style: Dat
 export function formatSchedule(formatter: Formatter, schedule: Schedule): string {
   const { t, formatTime } = formatter;
   if (schedule.frequency === 'asNeeded') return t('medications.frequency.asNeeded');
-  const times = joinList(formatter, schedule.reminderTimes.map(formatTime));
+  // A line break before AM or PM would seem to attach it to the next time.
+  const timeTexts = schedule.reminderTimes.map((time) => formatTime(time).replace(' ', '\u00a0'));
+  const times = joinList(formatter, timeTexts);
   if (schedule.frequency === 'daily') return t('medications.schedule.daily', { times });
   const weekdayNames = schedule.weekdays.map((day) =>
     formatWeekday(formatter, day, 'weekdayShort'),
@@ -82,6 +85,25 @@ export function formatLastTaken(
   return formatter.t('medications.dose.lastTaken', {
     time: formatDateTime(formatter, wallClock, today),
   });
+}
+
+/** `Amlodipine marked as taken`, with the dose's date and time unless it is today's. */
+export function formatNewAnswer(
+  formatter: Formatter,
+  { status, doses }: { status: DoseAnswer; doses: readonly DoseLog[] },
+  today: LocalDate,
+): string {
+  const key = status === 'taken' ? 'markedTaken' : 'markedSkipped';
+  const names = joinList(
+    formatter,
+    doses.map((dose) => dose.medicationName),
+  );
+  // A notification left from an earlier day looks the same as today's.
+  const earlierDose = doses.filter(isScheduledDose).find((dose) => dose.localDate !== today);
+  return joinDetails([
+    formatter.t(`medications.dose.${key}`, { names }),
+    earlierDose ? formatReminderTime(formatter, earlierDose, today) : null,
+  ]);
 }
 
 /** `Already taken at 07:40`, with the date unless it is today. */

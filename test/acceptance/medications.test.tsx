@@ -126,6 +126,16 @@ describe('notifications', () => {
     expect(screen.getByText('Already taken: Yesterday, 09:01')).toBeOnTheScreen();
   });
 
+  it('names the date when a notification from an earlier day is answered', async () => {
+    const services = await renderWithMedication({ reminderTimes: ['09:01'] });
+    await advanceTime(MS_PER_MINUTE);
+    services.clock.setTime('2027-01-13T08:00:00+05:00');
+
+    await respondToNotification(services, 'taken');
+
+    expect(screen.getByText('Amlodipine marked as taken · Yesterday, 09:01')).toBeOnTheScreen();
+  });
+
   it('stores an answer on retry after a failed write', async () => {
     const services = await renderWithMedication({ reminderTimes: ['09:01'] });
     await advanceTime(MS_PER_MINUTE);

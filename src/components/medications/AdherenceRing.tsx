@@ -10,7 +10,7 @@ import { Text } from '../common/Text';
 export function AdherenceRing({ adherence: { percent } }: { adherence: Adherence }): ReactElement {
   const { formatPercent } = useFormatter();
   return (
-    <ProgressRing progress={(percent ?? 0) / 100} size={88} strokeWidth={9}>
+    <ProgressRing progress={(percent ?? 0) / 100} size={92} strokeWidth={8}>
       {percent === null ? (
         <Icon name="medical" size={26} color={COLORS.secondaryText} />
       ) : (

@@ -9,6 +9,7 @@ import { isAnswered, isUpcoming } from '../../domain/doses/status';
 import type { DoseAnswer } from '../../domain/doses/status';
 import type { DoseLog, DoseStatus } from '../../domain/doses/types';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { joinDetails } from '../../i18n/doseText';
 import type { Formatter } from '../../i18n/formatter';
@@ -63,6 +64,7 @@ export function DoseRow({ dose, detail, onAnswer }: DoseRowProps): ReactElement 
   const formatter = useFormatter();
   const navigation = useNavigation();
   const now = useNow();
+  const { isCompact } = useLayout();
   const { t, formatTime } = formatter;
   const { icon, color } = STATUS_APPEARANCES[dose.status];
   const status = formatStatus(dose, formatter, now);
@@ -106,20 +108,22 @@ export function DoseRow({ dose, detail, onAnswer }: DoseRowProps): ReactElement 
         )}
       </Touchable>
       {hasButtons && (
-        <Row wraps style={styles.status}>
+        <Row wraps style={isCompact ? styles.stackedButtons : styles.status}>
           <Button
             label={t('medications.dose.skip')}
             aria-label={t('medications.dose.skipLabel', labelValues)}
             variant="secondary"
             size="small"
             onPress={() => onAnswer(dose, 'skipped')}
+            style={isCompact && styles.stackedButton}
           />
           <Button
             label={t('medications.dose.take')}
             aria-label={t('medications.dose.takeLabel', labelValues)}
-            icon="checkmark"
+            icon={isCompact ? undefined : 'checkmark'}
             size="small"
             onPress={() => onAnswer(dose, 'taken')}
+            style={isCompact && styles.stackedButton}
           />
         </Row>
       )}
@@ -141,4 +145,6 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1 },
   status: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
+  stackedButtons: { width: '100%' },
+  stackedButton: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import type { ZonedTime } from '../dates/timeZone';
 import type { DoseLog, Medication } from './types';
 
 /** A pending dose is missed from exactly this long after its scheduled time. */
-export const MISSED_AFTER_MS = 2 * MS_PER_HOUR;
+const MISSED_AFTER_MS = 2 * MS_PER_HOUR;
 
 export type DoseAnswer = 'taken' | 'skipped';
 

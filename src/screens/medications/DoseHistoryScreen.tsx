@@ -97,6 +97,6 @@ export function DoseHistoryScreen({ route }: ScreenProps<'DoseHistory'>): ReactE
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm },
-  adherenceTexts: { flexBasis: 150, flexGrow: 1 },
+  adherenceTexts: { flexBasis: 144, flexGrow: 1 },
   empty: { paddingTop: SPACING.xxl },
 });

@@ -12,6 +12,7 @@ import { findLastTakenAt } from '../../domain/doses/queries';
 import type { Medication } from '../../domain/doses/types';
 import { useDoseFeedback } from '../../hooks/useDoseFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useNow';
 import { useSave } from '../../hooks/useSave';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -57,6 +58,7 @@ interface MedicationListProps {
 export function MedicationList({ title, medications }: MedicationListProps): ReactElement | null {
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const { hasLargeText } = useLayout();
   if (medications.length === 0) return null;
 
   return (
@@ -70,6 +72,8 @@ export function MedicationList({ title, medications }: MedicationListProps): Rea
               iconColor={medication.active ? COLORS.accent : COLORS.secondaryText}
               title={medication.name}
               caption={joinDetails([medication.dosage, formatSchedule(formatter, medication)])}
+              // Beside the chevron, a long name in large text would break within a word.
+              trailing={hasLargeText ? false : undefined}
               onPress={() =>
                 navigation.navigate('MedicationEditor', { medicationId: medication.id })
               }

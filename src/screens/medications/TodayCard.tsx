@@ -11,7 +11,7 @@ import { useDoseAnswer } from '../../hooks/useDoseAnswer';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
-import { formatReminderTime, formatTakenCount } from '../../i18n/doseText';
+import { formatDateTime, formatTakenCount } from '../../i18n/doseText';
 import { selectTodaysDoses } from '../../store/selectors/medications';
 import { SPACING } from '../../theme/layout';
 
@@ -21,7 +21,11 @@ export function TodayCard(): ReactElement {
   const today = useToday();
   const doses = useAppSelector((state) => selectTodaysDoses(state, today));
   const answerDose = useDoseAnswer();
-  const headings = doses.map((dose) => formatReminderTime(formatter, dose, today));
+  // Below a heading for yesterday, a time without its date would read as yesterday's too.
+  const hasEarlierDose = doses.some(({ localDate }) => localDate !== today);
+  const headings = doses.map(({ localDate: date, reminderTime: time }) =>
+    hasEarlierDose ? formatDateTime(formatter, { date, time }, today) : formatter.formatTime(time),
+  );
 
   return (
     <>
