@@ -16,7 +16,7 @@ export function roundHalfUp(value: number, fractionDigits = 0): number {
 }
 
 /** Replaces the full-width forms that Japanese keyboards produce with their ASCII equivalents. */
-export function convertToHalfWidth(text: string): string {
+function convertToHalfWidth(text: string): string {
   return text.replace(FULL_WIDTH_PATTERN, (character) =>
     String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
   );

@@ -43,7 +43,7 @@ function getNextPartitionKey(partitionKey: PartitionKey): PartitionKey {
 }
 
 /** Returns the non-empty partitions that the range touches, oldest first. */
-export function getPartitionsInRange<TRecord>(
+function getPartitionsInRange<TRecord>(
   partitions: Partitions<TRecord>,
   range: DateRange,
 ): (readonly TRecord[])[] {

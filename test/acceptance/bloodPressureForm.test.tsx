@@ -47,6 +47,13 @@ it('saves every field', async () => {
   ]);
 });
 
+it('confirms the save on History', async () => {
+  await enterPressure('128', '82');
+  await press('Save');
+
+  expect(screen.getByText('Reading saved')).toBeOnTheScreen();
+});
+
 it('previews the category with its bounds and names the scale', async () => {
   await enterPressure('134', '86');
   expect(screen.getByText('Stage 1')).toBeOnTheScreen();

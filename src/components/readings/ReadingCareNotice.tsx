@@ -1,19 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { getGlucoseAdvice, getPressureAdvice } from '../../domain/readings/careAdvice';
-import type { CareAdvice } from '../../domain/readings/careAdvice';
+import { getCareAdvice } from '../../domain/readings/careAdvice';
 import type { Metric, ReadingByMetric } from '../../domain/readings/types';
 
 import { CareNotice } from './CareNotice';
-
-const ADVICE_RULES: {
-  [TMetric in Metric]: (reading: ReadingByMetric[TMetric]) => CareAdvice | null;
-} = {
-  bloodPressure: getPressureAdvice,
-  glucose: ({ valueMgDl }) => getGlucoseAdvice(valueMgDl),
-  pulse: () => null,
-  bmi: () => null,
-};
 
 interface ReadingCareNoticeProps<TMetric extends Metric> {
   metric: TMetric;
@@ -25,5 +15,5 @@ export function ReadingCareNotice<TMetric extends Metric>({
   metric,
   reading,
 }: ReadingCareNoticeProps<TMetric>): ReactElement {
-  return <CareNotice advice={ADVICE_RULES[metric](reading)} />;
+  return <CareNotice advice={getCareAdvice(metric, reading)} />;
 }

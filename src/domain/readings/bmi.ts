@@ -4,7 +4,7 @@ import { roundHalfUp } from '../numbers';
 import type { BMICategory } from './types';
 
 export const CM_PER_INCH = 2.54;
-export const KG_PER_POUND = 0.45359;
+const KG_PER_POUND = 0.45359;
 export const INCHES_PER_FOOT = 12;
 
 export const HEIGHT_LIMITS_CM: NumberRange = { min: 50, max: 250 };
@@ -27,10 +27,6 @@ export function classifyBmi(bmi: number): BMICategory {
   if (displayedBmi >= BMI_THRESHOLDS.obese) return 'obese';
   if (displayedBmi >= BMI_THRESHOLDS.over) return 'over';
   return displayedBmi >= BMI_THRESHOLDS.normal ? 'normal' : 'under';
-}
-
-export function convertToCm({ feet, inches }: ImperialHeight): number {
-  return (feet * INCHES_PER_FOOT + inches) * CM_PER_INCH;
 }
 
 /** Rounds to whole inches before splitting, so that 182 cm is 6 ft 0 in and not 5 ft 12 in. */

@@ -27,7 +27,7 @@ function appendWeightUnit(text: string, { t, unitSystem }: Formatter): string {
 }
 
 /** `81.6 kg` or `180.0 lb`. */
-export function formatWeight(weightKg: number, formatter: Formatter): string {
+function formatWeight(weightKg: number, formatter: Formatter): string {
   return appendWeightUnit(
     formatter.formatNumber(toDisplayWeight(weightKg, formatter), 1),
     formatter,

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '../../domain/dates/timestamp';
 import type { Timestamp } from '../../domain/dates/timestamp';
+import { getCareAdvice } from '../../domain/readings/careAdvice';
 import { buildReading } from '../../domain/readings/forms/buildReading';
 import type { Measurement } from '../../domain/readings/forms/buildReading';
 import { createDetailsSchema, getDetailsValues } from '../../domain/readings/forms/detailsForm';
 import type { Details, DetailsValues } from '../../domain/readings/forms/detailsForm';
 import type { Metric, ReadingBase, ReadingByMetric } from '../../domain/readings/types';
+import { showFlashMessage } from '../../hooks/flashMessage';
 import { useExitGuard } from '../../hooks/useExitGuard';
 import type { ExitGuard } from '../../hooks/useExitGuard';
 import { useReadingDeletion } from '../../hooks/useReadingDeletion';
@@ -50,6 +53,7 @@ export function useReadingForm<TMetric extends Metric, TValues extends FieldValu
   resultMeasuredAt,
   onInvalid,
 }: ReadingFormOptions<TMetric, TValues>): ReadingFormControls {
+  const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'ReadingEditor'>['navigation']>();
   const dispatch = useAppDispatch();
   const { clock, system } = useServices();
@@ -74,11 +78,13 @@ export function useReadingForm<TMetric extends Metric, TValues extends FieldValu
     }
 
     const options = { ...details, id, now: clock.getNow(), storedReading };
-    const reading: ReadingBase = buildReading(measurement, options);
     // TypeScript cannot prove that Measurement<T> & ReadingBase is T while T is generic.
-    await dispatch(saveReading(metric, reading as ReadingByMetric[TMetric], storedReading));
+    const reading = buildReading(measurement, options) as ReadingBase as ReadingByMetric[TMetric];
+    await dispatch(saveReading(metric, reading, storedReading));
     isFinished.current = true;
     system.playHaptic('success');
+    // A care notice confirms the save too, and nothing should distract from it.
+    if (getCareAdvice(metric, reading) === null) showFlashMessage({ text: t('history.saved') });
     const date = getLocalDate(reading.measuredAt);
     guard.exit(() => navigation.popTo('History', { metric, date, savedReadingId: id }));
   });
