@@ -7,7 +7,7 @@ import {
   resolveTimestamp,
   toInstant,
 } from '../dates/timestamp';
-import { getTimeZone } from '../dates/timeZone';
+import { getDeviceTimeZone } from '../dates/timeZone';
 import type { ZonedTime } from '../dates/timeZone';
 import type { Diary } from '../diary';
 import { changePartitions } from '../partitions';
@@ -41,7 +41,7 @@ function getPreviousTime(
 ): ZonedTime {
   return {
     epochMs: synchronizedAt ? Math.min(getEpochMs(synchronizedAt), now.epochMs) : now.epochMs,
-    timeZone: timeZoneId ? getTimeZone(timeZoneId) : now.timeZone,
+    timeZone: timeZoneId ? getDeviceTimeZone(timeZoneId) : now.timeZone,
   };
 }
 

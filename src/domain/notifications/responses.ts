@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from '../dates/localDate';
 import type { LocalDate } from '../dates/localDate';
-import { getTimeZone } from '../dates/timeZone';
+import { getDeviceTimeZone } from '../dates/timeZone';
 import type { TimeZone, ZonedTime } from '../dates/timeZone';
 import { findDose } from '../doses/queries';
 import { createDoseId } from '../doses/schedule';
@@ -25,7 +25,10 @@ function getDoseDate(
   // notification fired is the one whose occurrence is closest to the delivery.
   const epochMs = deliveredAtMs + EARLY_DELIVERY_TOLERANCE_MS;
   const current = getLatestOccurrence(trigger, { epochMs, timeZone });
-  const original = getLatestOccurrence(trigger, { epochMs, timeZone: getTimeZone(timeZoneId) });
+  const original = getLatestOccurrence(trigger, {
+    epochMs,
+    timeZone: getDeviceTimeZone(timeZoneId),
+  });
   return original.epochMs > current.epochMs ? original.date : current.date;
 }
 

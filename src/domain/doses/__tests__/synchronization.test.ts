@@ -76,6 +76,12 @@ describe('restored backup', () => {
 });
 
 describe('time-zone change', () => {
+  it('continues when Intl rejects the id of the previous zone', () => {
+    const doseSynchronization = { ...diary.doseSynchronization, timeZoneId: 'GMT+05:00' };
+    const result = reconcileDoses({ ...diary, doseSynchronization }, parseTime('2027-01-12 07:30'));
+    expect(result.doseSynchronization.timeZoneId).toBe('Asia/Tashkent');
+  });
+
   const taken = takeDose(diary, parseTime('2027-01-12 08:05'), 'amlodipine/2027-01-12/08:00');
   const inNewYork = reconcileDoses(taken, parseTime('2027-01-12 06:00', NEW_YORK));
 
