@@ -14,6 +14,8 @@ export const COLORS = {
   onAccent: '#0D3D3A',
   text: '#FFFFFF',
   secondaryText: '#D5D8F2',
+  /** Dim enough to differ from typed text, with 4.5:1 contrast on a card. */
+  placeholder: '#AEB3D9',
   onBadge: '#14123C',
 } as const;
 
