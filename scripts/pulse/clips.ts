@@ -5,33 +5,17 @@ import { z } from 'zod';
 
 import { CHECK_DURATION_MS } from '../../src/domain/pulse/pulseCheck';
 import type { FrameSample } from '../../src/domain/pulse/types';
+import type { Recording } from '../../test/fakes/recording';
+import { parseRecording } from '../../test/fakes/recording';
 
-export interface Clip {
+export interface Clip extends Recording {
   name: string;
-  frames: FrameSample[];
-  /** The rate over seconds 15 to 25; null for a clip that must yield no result. */
-  referenceBpm: number | null;
 }
-
-const clipFileSchema = z.object({
-  referenceBpmLast10s: z.number().nullish(),
-  frames: z.array(z.tuple([z.number(), z.number(), z.number(), z.number()])),
-});
 
 function readClip(directory: string, name: string): Clip {
   const path = join(directory, name);
   try {
-    const file = clipFileSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
-    return {
-      name,
-      frames: file.frames.map(([timestampMs, red, green, blue]) => ({
-        timestampMs,
-        red,
-        green,
-        blue,
-      })),
-      referenceBpm: file.referenceBpmLast10s ?? null,
-    };
+    return { name, ...parseRecording(readFileSync(path, 'utf8')) };
   } catch (error) {
     const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
     throw new Error(`Invalid clip at path=${path}: ${reason}`, { cause: error });
