@@ -1,16 +1,19 @@
-import { pairs } from 'd3-array';
+import { mean, pairs } from 'd3-array';
 
-import { convertToSampleCount } from './filters';
+import { convertToSampleCount, SAMPLE_RATE_HZ } from './filters';
 import { MAX_PERIOD } from './periodicity';
 import type { PulseWave } from './pulseWave';
 import type { Peak } from './series';
 import { calculateMedian, detectPeaks } from './series';
 
-/** Relative to the envelope. */
-const MIN_BEAT_HEIGHT_RATIO = 0.3;
+/** Relative to the envelope. Low, because the beat that ends a short interval is weak. */
+const MIN_BEAT_HEIGHT_RATIO = 0.15;
 /** A peak this much lower than the beat shortly before it is that beat's dicrotic wave. */
 const MAX_DICROTIC_HEIGHT_RATIO = 0.55;
-const MAX_DICROTIC_DELAY = convertToSampleCount(500);
+/** A dicrotic wave follows its beat by about the duration of systole, which stays below this. */
+export const MAX_DICROTIC_DELAY = convertToSampleCount(400);
+/** The beats whose mean interval predicts the duration of the next systole. */
+const RECENT_BEAT_COUNT = 5;
 /** Of two peaks closer than this share of the period, only the higher is a beat. */
 const MIN_BEAT_SPACING_RATIO = 0.65;
 /** Relative to the median beat. */
@@ -29,6 +32,13 @@ export interface BeatInterval {
   shapeError: number;
 }
 
+/** Above 60 BPM, systole shortens with the square root of the interval (Bazett's formula). */
+function calculateDicroticDelayLimit(precedingBeats: Peak[]): number {
+  const recentBeats = precedingBeats.slice(-RECENT_BEAT_COUNT);
+  const length = mean(pairs(recentBeats, (first, second) => second.index - first.index));
+  return MAX_DICROTIC_DELAY * Math.sqrt(Math.min(1, (length ?? Infinity) / SAMPLE_RATE_HZ));
+}
+
 /** Finds beats by their height alone, so the rhythm may be irregular. Needs a clean wave. */
 export function detectProminentBeats({ samples, envelope }: PulseWave): Peak[] {
   const beats: Peak[] = [];
@@ -37,7 +47,7 @@ export function detectProminentBeats({ samples, envelope }: PulseWave): Peak[] {
     const previous = beats.at(-1);
     const isDicrotic =
       previous !== undefined &&
-      peak.index - previous.index < MAX_DICROTIC_DELAY &&
+      peak.index - previous.index < calculateDicroticDelayLimit(beats) &&
       peak.height < MAX_DICROTIC_HEIGHT_RATIO * Math.min(previous.height, ordinaryHeight);
     if (!isDicrotic && peak.height > MIN_BEAT_HEIGHT_RATIO * ordinaryHeight) beats.push(peak);
   }

@@ -5,8 +5,10 @@ import { SATURATED_LEVEL } from './fingerContact';
 import type { PulseWave } from './pulseWave';
 import { extractPulseWave } from './pulseWave';
 import { classifyQuality } from './quality';
-import { resampleChannel, UNCLIPPED_LEVELS } from './resample';
+import { UNCLIPPED_LEVELS } from './resample';
+import type { Rhythm } from './rhythm';
 import { findRhythm, RATE_WINDOW_MS } from './rhythm';
+import { isRateAmbiguous } from './secondaryWaves';
 import { calculateMedian } from './series';
 import type { Channel, FrameSample, PulseEstimate } from './types';
 
@@ -16,8 +18,14 @@ const ACCEPTED_BPM = { min: 40, max: 200 };
 const MIN_RATE_INTERVAL_COUNT = 2;
 const MIN_RATE_COVERAGE = 0.3;
 
+/** An estimate with the wave and the rhythm that it came from. */
+export interface ChannelEstimate extends PulseEstimate {
+  wave: PulseWave;
+  rhythm: Rhythm;
+}
+
 export interface PulseAnalysis {
-  estimate: PulseEstimate | null;
+  estimate: ChannelEstimate | null;
   /** The wave of the channel that was tried first. */
   primaryWave: PulseWave;
 }
@@ -34,7 +42,7 @@ export function selectPrimaryChannel(frames: readonly FrameSample[]): Channel {
 }
 
 /** BPM = 60 / median interval of the rate window. The result may lie outside ACCEPTED_BPM. */
-function estimateFromWave(wave: PulseWave): PulseEstimate | null {
+function estimateFromWave(wave: PulseWave): ChannelEstimate | null {
   const rhythm = findRhythm(wave);
   if (!rhythm) return null;
   const lengths = rhythm.rateIntervals.map(({ length }) => length);
@@ -43,6 +51,8 @@ function estimateFromWave(wave: PulseWave): PulseEstimate | null {
   return {
     bpm: roundHalfUp((60 * SAMPLE_RATE_HZ) / medianLength),
     quality: classifyQuality(rhythm, medianLength),
+    wave,
+    rhythm,
   };
 }
 
@@ -53,11 +63,11 @@ function isReliable(estimate: PulseEstimate | null): boolean {
 /** `frames` are in time order and span at most MAX_HISTORY_MS. */
 export function analyzeFrames(frames: readonly FrameSample[]): PulseAnalysis {
   const primaryChannel = selectPrimaryChannel(getRecentFrames(frames, RATE_WINDOW_MS));
-  const primaryWave = extractPulseWave(resampleChannel(frames, primaryChannel));
+  const primaryWave = extractPulseWave(frames, primaryChannel);
   let estimate = estimateFromWave(primaryWave);
   if (!isReliable(estimate)) {
     const fallbackChannel = primaryChannel === 'red' ? 'green' : 'red';
-    const fallback = estimateFromWave(extractPulseWave(resampleChannel(frames, fallbackChannel)));
+    const fallback = estimateFromWave(extractPulseWave(frames, fallbackChannel));
     if (!estimate || isReliable(fallback)) estimate = fallback;
   }
   const isAccepted = estimate !== null && isWithinRange(estimate.bpm, ACCEPTED_BPM);
@@ -69,5 +79,9 @@ export function analyzeFrames(frames: readonly FrameSample[]): PulseAnalysis {
  * that there is a pulse. Returns null without one, or with one outside 40 to 200 BPM.
  */
 export function estimateBpm(frames: readonly FrameSample[]): PulseEstimate | null {
-  return analyzeFrames(getRecentFrames(frames, MAX_HISTORY_MS)).estimate;
+  const { estimate } = analyzeFrames(getRecentFrames(frames, MAX_HISTORY_MS));
+  if (!estimate) return null;
+  // Tested after the choice of channel, so that a noisier channel cannot hide the ambiguity.
+  const isAmbiguous = isRateAmbiguous(estimate.wave, estimate.rhythm.rateIntervals);
+  return { bpm: estimate.bpm, quality: isAmbiguous ? 'poor' : estimate.quality };
 }

@@ -29,6 +29,8 @@ const MIN_FAST_FUNDAMENTAL_RATIO = 0.3;
 const DICROTIC_TEST = { maxMismatch: 0.3, minMismatchRatio: 3, minMismatchGain: 0.08 };
 /** Half of a 100 BPM period; at higher rates the band-pass removes the dicrotic wave. */
 const MIN_DICROTIC_PERIOD = convertToSampleCount(300);
+/** With fewer frames per beat, equal beats differ because they fall on and between frames. */
+const MIN_DICROTIC_FRAME_COUNT = 5;
 
 export interface Periodicity {
   /** In samples. */
@@ -85,9 +87,13 @@ function findFundamental(peaks: Peak[], best: Peak): Peak {
   return fundamental ?? best;
 }
 
+/** False when peaks `lag` samples apart are too close for every second one to be dicrotic. */
+export function canBeDicroticLag({ frameInterval }: PulseWave, lag: number): boolean {
+  return lag >= Math.max(MIN_DICROTIC_PERIOD, MIN_DICROTIC_FRAME_COUNT * frameInterval);
+}
+
 /** A dicrotic wave can correlate at a half or a third of the period; this prevents doubling. */
 function skipDicroticLag(peaks: Peak[], peak: Peak, wideSamples: Float64Array): Peak {
-  if (peak.index < MIN_DICROTIC_PERIOD) return peak;
   const mismatch = calculateMismatch(wideSamples, peak.index);
   const wholeBeat = peaks.find((candidate) => {
     if (!isMultiple(candidate, peak, 2) && !isMultiple(candidate, peak, 3)) return false;
@@ -123,7 +129,9 @@ export function measurePeriodicity(wave: PulseWave, startIndex: number): Periodi
 
   const validWideSamples = wideSamples.map((sample, index) => (validity[index] ? sample : 0));
   const fundamental = findFundamental(peaks, best);
-  const period = skipDicroticLag(peaks, fundamental, validWideSamples.subarray(startIndex)).index;
+  const { index: period } = canBeDicroticLag(wave, fundamental.index)
+    ? skipDicroticLag(peaks, fundamental, validWideSamples.subarray(startIndex))
+    : fundamental;
   const comparedSec = correlateAtLag(compressed, Math.round(best.index)).pairCount / SAMPLE_RATE_HZ;
   const significance = Math.atanh(Math.min(best.height, MAX_CORRELATION)) * Math.sqrt(comparedSec);
   return { period, significance: significance * calculateSmoothnessDiscount(normalized) };

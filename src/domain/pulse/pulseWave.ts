@@ -1,5 +1,7 @@
 import { applyBandPass, convertToSampleCount, createLeakyIntegrator } from './filters';
+import { resampleChannel } from './resample';
 import { calculateEnvelope, calculateMedian } from './series';
+import type { Channel, FrameSample } from './types';
 
 const PULSE_BAND_HZ = { min: 0.7, max: 3.5 };
 /** Keeps the fundamental of a pulse below 42 BPM and the detail of a beat's shape. */
@@ -14,7 +16,7 @@ const ARTIFACT_MARGIN = convertToSampleCount(130);
 /** In levels of 0 to 255. A smaller wave is rounding error; recorded pulses exceed 0.1. */
 const MIN_PULSE_HEIGHT = 0.02;
 
-/** The series have one sample per input level, and beats point up in them. */
+/** The series have one sample per resampled level, and beats point up in them. */
 export interface PulseWave {
   /** Detrended and band-passed; beats are detected here. */
   samples: Float64Array;
@@ -28,6 +30,8 @@ export interface PulseWave {
   validity: Uint8Array;
   /** The sign of each slope that is too steep for a beat; 0 elsewhere. */
   artifactSigns: Float64Array;
+  /** The mean time between camera frames, in samples. */
+  frameInterval: number;
 }
 
 /** The fall in brightness per sample, less the overall drift. NaN next to a missing level. */
@@ -45,10 +49,11 @@ function findArtifactSigns(slopes: Float64Array): Float64Array {
 }
 
 /**
- * `levels` is a resampled channel. Artifacts are removed from its slope, before any filter: there
- * a level step is a few samples long, whereas after the band-pass it rings for several beats.
+ * Artifacts are removed from the channel's slope, before any filter: there a level step is a few
+ * samples long, whereas after the band-pass it rings for several beats.
  */
-export function extractPulseWave(levels: Float64Array): PulseWave {
+export function extractPulseWave(frames: readonly FrameSample[], channel: Channel): PulseWave {
+  const levels = resampleChannel(frames, channel);
   const slopes = calculateSlopes(levels);
   const artifactSigns = findArtifactSigns(slopes);
   artifactSigns.forEach((sign, index) => {
@@ -65,5 +70,6 @@ export function extractPulseWave(levels: Float64Array): PulseWave {
   const validity = new Uint8Array(levels.length).map((_, index) =>
     Number(!Number.isNaN(slopes[index]) && (envelope[index] ?? 0) >= MIN_PULSE_HEIGHT),
   );
-  return { samples, envelope, wideSamples, wideSlopes, validity, artifactSigns };
+  const frameInterval = levels.length / frames.length;
+  return { samples, envelope, wideSamples, wideSlopes, validity, artifactSigns, frameInterval };
 }

@@ -1,10 +1,11 @@
-import { mean, sum } from 'd3-array';
+import { mean, quantile, sum } from 'd3-array';
 
 import type { BeatInterval } from './beats';
 import { detectPeriodicBeats, detectProminentBeats, measureIntervals } from './beats';
 import { convertToSampleCount } from './filters';
-import { measurePeriodicity } from './periodicity';
+import { canBeDicroticLag, measurePeriodicity } from './periodicity';
 import type { PulseWave } from './pulseWave';
+import { hasAlternatingUpstrokes } from './secondaryWaves';
 import { calculateMedian } from './series';
 
 /** The rate comes from the beats of this last part of the signal. */
@@ -23,8 +24,8 @@ const MAX_INTERVAL_SHAPE_ERROR = 0.2;
 const MAX_MEDIAN_SHAPE_ERROR = 0.13;
 const MAX_MEDIAN_SHAPE_ERROR_PER_INTERVAL = 0.015;
 const MIN_WELL_FORMED_TIME_SHARE = 0.45;
-/** Below this error, beats are too alike for every second one to be a dicrotic wave. */
-const MAX_IDENTICAL_SHAPE_ERROR = 0.06;
+/** When this share of the intervals is below this error, no dicrotic waves are among the beats. */
+const IDENTICAL_SHAPE_TEST = { share: 0.9, maxError: 0.06 };
 
 export interface Rhythm {
   /** Every measured interval of the wave; these describe its regularity. */
@@ -63,9 +64,17 @@ function findSignificantPeriod(wave: PulseWave): number | null {
   return whole && whole.significance >= MIN_WHOLE_CHECK_SIGNIFICANCE ? whole.period : null;
 }
 
+/** A high dicrotic wave midway between beats passes the autocorrelation as a beat. */
+function skipAlternatePeaks(wave: PulseWave, period: number): number {
+  if (!canBeDicroticLag(wave, period)) return period;
+  const beatIndexes = detectPeriodicBeats(wave, period).map(({ index }) => index);
+  return hasAlternatingUpstrokes(wave, beatIndexes) ? 2 * period : period;
+}
+
 function findPeriodicRhythm(wave: PulseWave): Rhythm | null {
-  const period = findSignificantPeriod(wave);
-  if (period === null) return null;
+  const significantPeriod = findSignificantPeriod(wave);
+  if (significantPeriod === null) return null;
+  const period = skipAlternatePeaks(wave, significantPeriod);
   const intervals = measureIntervals(wave, detectPeriodicBeats(wave, period));
   const trusted = intervals.filter(
     ({ length }) => Math.abs(length / period - 1) < PERIOD_TOLERANCE,
@@ -75,7 +84,10 @@ function findPeriodicRhythm(wave: PulseWave): Rhythm | null {
 }
 
 function findWellFormedRhythm(wave: PulseWave): Rhythm | null {
-  const intervals = measureIntervals(wave, detectProminentBeats(wave));
+  const beats = detectProminentBeats(wave);
+  const beatIndexes = beats.map(({ index }) => index);
+  if (hasAlternatingUpstrokes(wave, beatIndexes)) return null;
+  const intervals = measureIntervals(wave, beats);
   const trusted = intervals.filter(({ shapeError }) => shapeError <= MAX_INTERVAL_SHAPE_ERROR);
   const rhythm = createRhythm(wave, intervals, intervals);
   const maxShapeError = Math.min(
@@ -92,8 +104,9 @@ function findWellFormedRhythm(wave: PulseWave): Rhythm | null {
 function hasSkippedBeats(periodic: Rhythm, wellFormed: Rhythm): boolean {
   const getMeanLength = ({ rateIntervals }: Rhythm): number =>
     mean(rateIntervals, ({ length }) => length) ?? Infinity;
+  const shapeErrors = wellFormed.intervals.map(({ shapeError }) => shapeError);
   return (
-    wellFormed.shapeError < MAX_IDENTICAL_SHAPE_ERROR &&
+    (quantile(shapeErrors, IDENTICAL_SHAPE_TEST.share) ?? 1) < IDENTICAL_SHAPE_TEST.maxError &&
     getMeanLength(wellFormed) < (1 - PERIOD_TOLERANCE) * getMeanLength(periodic)
   );
 }

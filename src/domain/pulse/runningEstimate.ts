@@ -1,3 +1,4 @@
+import type { ChannelEstimate } from './estimateBpm';
 import { analyzeFrames, getRecentFrames } from './estimateBpm';
 import { convertToSampleCount } from './filters';
 import type { PulseWave } from './pulseWave';
@@ -8,6 +9,8 @@ import type { FrameSample, PulseHint } from './types';
 const MIN_ANALYSIS_MS = 4000;
 /** A rate is shown only when the previous analysis agreed with it to within this share. */
 const AGREEMENT_TOLERANCE = 0.15;
+/** The median shape error of noise; beats above it do not resemble each other. */
+const MAX_POOR_SHAPE_ERROR = 0.4;
 /** The shown rate outlasts a short disturbance by this time. */
 const HOLD_MS = 3000;
 /** A usable signal has a rate by this time. */
@@ -44,6 +47,13 @@ function getSignalHint(wave: PulseWave, isRateOverdue: boolean): PulseHint | nul
   return (wave.envelope.at(-1) ?? 0) > MIN_MOTION_HEIGHT ? 'moving' : 'weakSignal';
 }
 
+/** Peaks that are neither regular nor alike can come from a few swings of the finger. */
+function getCandidateBpm(estimate: ChannelEstimate | null): number | null {
+  if (!estimate) return null;
+  const { bpm, quality, rhythm } = estimate;
+  return quality === 'poor' && rhythm.shapeError > MAX_POOR_SHAPE_ERROR ? null : bpm;
+}
+
 function isInAgreement(bpm: number | null, previousBpm: number | null): boolean {
   if (bpm === null || previousBpm === null) return false;
   return Math.abs(bpm / previousBpm - 1) <= AGREEMENT_TOLERANCE;
@@ -56,7 +66,7 @@ export function updateRunningEstimate(
 ): RunningEstimate {
   if (validDurationMs < MIN_ANALYSIS_MS) return previous;
   const { estimate, primaryWave } = analyzeFrames(getRecentFrames(frames, RATE_WINDOW_MS));
-  const candidateBpm = estimate?.bpm ?? null;
+  const candidateBpm = getCandidateBpm(estimate);
   const isConfirmed = isInAgreement(candidateBpm, previous.candidateBpm);
   const heldBpm = validDurationMs - previous.confirmedAtMs <= HOLD_MS ? previous.bpm : null;
   const bpm = isConfirmed ? candidateBpm : heldBpm;

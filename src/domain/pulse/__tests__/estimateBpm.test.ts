@@ -1,3 +1,5 @@
+import { mean, range } from 'd3-array';
+
 import {
   createPulseSignal,
   generateNoiseFrames,
@@ -58,6 +60,15 @@ describe('rate', () => {
     const earlierFrames = signal.getNextFrames(15_000);
     signal.updateSettings({ pulseAmplitude: 0, noiseAmplitude: 0 });
     expect(estimateBpm([...earlierFrames, ...signal.getNextFrames(10_000)])).toBeNull();
+  });
+
+  it('counts the weak beats that end the short intervals of an irregular rhythm', () => {
+    const rates = range(1, 21).map((seed) => {
+      const options = { bpm: 120, rhythmIrregularity: 0.4, seed };
+      return estimateBpm(generatePulseFrames(DURATION_MS, options))?.bpm;
+    });
+    // The mean of 20 medians of random intervals has a standard error of about 3 BPM.
+    expect(Math.abs(mean(rates) - 120)).toBeLessThan(9);
   });
 
   it('is not doubled by a second harmonic that splits each beat into two peaks', () => {
