@@ -23,7 +23,10 @@ function MessageBar({ message: { content } }: { message: FlashMessageOptions }):
   const { text, action, isError } = content;
   useAnnouncement(action ? `${text} ${action.label}` : text);
   return (
-    <Row wraps style={[styles.bar, isError && { borderColor: COLORS.error }]}>
+    <Row
+      wraps={action !== undefined}
+      style={[styles.bar, isError && { borderColor: COLORS.error }]}
+    >
       <Text role="alert" style={styles.text}>
         {text}
       </Text>
