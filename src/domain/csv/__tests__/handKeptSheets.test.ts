@@ -95,6 +95,11 @@ it.each(['Stones,Pounds', 'Weight (st),Weight (lb)'])('adds the columns %s', asy
   ]);
 });
 
+it('skips decimal stones, whose fraction may be pounds', async () => {
+  const { skippedRows } = await extractCsv('Date,Weight (st)\n2026-03-14,12.11\n2026-03-21,13');
+  expect(skippedRows).toMatchObject([{ lineNumber: 2, reason: 'decimalStones' }]);
+});
+
 describe('systolic and diastolic on separate rows', () => {
   const file = [
     'type,startDate,unit,value',

@@ -65,6 +65,14 @@ function convertQuantities(
 ): GlucoseValues | WeightValues | Problem {
   const { metric, quantities } = values;
   const defaultUnit = metric === 'glucose' ? units.glucoseUnit : units.weightUnit;
+  // 12.5 is written for 12 st 7 lb and for 12 st 5 lb; only a second unit settles which.
+  if (
+    quantities.every(
+      ({ value, unit }) => (unit ?? defaultUnit) === 'st' && !Number.isInteger(value),
+    )
+  ) {
+    return { reason: 'decimalStones', text: describeQuantities(quantities) };
+  }
   const storedValues = quantities.map(({ value, unit }) =>
     convertToStoredUnit(value, unit ?? defaultUnit),
   );

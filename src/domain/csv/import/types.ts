@@ -24,6 +24,7 @@ export type SkipReason =
   | 'incompletePressure'
   | 'systolicNotAboveDiastolic'
   | 'conflictingValues'
+  | 'decimalStones'
   | 'extraCells'
   | 'controlTest'
   | 'summaryRow'
