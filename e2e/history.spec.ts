@@ -18,6 +18,21 @@ test('a swipe deletes a row and Undo restores it', async ({ page }) => {
   await expect(row).toBeVisible();
 });
 
+test('a swipe does not open the editor, and a later tap does', async ({ page }) => {
+  const preview = await openPreview(page, { contents: { bloodPressure: [buildBPReading()] } });
+  await openHistory(preview, 'bloodPressure');
+  await page.evaluate(() => Object.assign(previewFakes.storage, { failsWrites: true }));
+  const row = page.getByRole('button', { name: /^128\/82 mmHg/ });
+  const systolicInput = page.getByRole('textbox', { name: 'Systolic' });
+
+  await swipeRow(row);
+  await preview.press('Dismiss');
+  await expect(systolicInput).toBeHidden();
+  await row.click();
+
+  await expect(systolicInput).toBeVisible();
+});
+
 test.describe('All with ten years of readings', () => {
   test.beforeEach(async ({ page }) => {
     await openHistory(await openPreview(page, { sample: 'tenYears' }), 'bloodPressure', 'all');

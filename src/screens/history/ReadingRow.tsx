@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -25,6 +26,7 @@ interface ReadingRowProps {
 export function ReadingRow({ metric, reading, onEdit, onDelete }: ReadingRowProps): ReactElement {
   const { t, formatTime } = useFormatter();
   const definition = useMetricDefinition(metric);
+  const isSwipe = useRef(false);
   const value = definition.formatValues(getSeriesValues(metric, reading));
   const status = definition.getStatus(reading);
   const details = definition.listDetails(reading);
@@ -37,8 +39,20 @@ export function ReadingRow({ metric, reading, onEdit, onDelete }: ReadingRowProp
     reading.note,
   ];
 
+  function handlePress(): void {
+    // The release that ends a swipe can also arrive as a press.
+    if (isSwipe.current) isSwipe.current = false;
+    else onEdit(reading);
+  }
+
   return (
-    <SwipeToDelete testID={`swipe-${reading.id}`} onDelete={() => onDelete(reading)}>
+    <SwipeToDelete
+      onSwipeChange={(isActive) => {
+        isSwipe.current = isActive;
+      }}
+      testID={`swipe-${reading.id}`}
+      onDelete={() => onDelete(reading)}
+    >
       <Touchable
         aria-label={spokenParts.filter(Boolean).join(', ')}
         accessibilityHint={t('history.rowHint')}
@@ -46,7 +60,7 @@ export function ReadingRow({ metric, reading, onEdit, onDelete }: ReadingRowProp
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') onDelete(reading);
         }}
-        onPress={() => onEdit(reading)}
+        onPress={handlePress}
         style={styles.row}
       >
         <Row isSpread wraps style={styles.line}>

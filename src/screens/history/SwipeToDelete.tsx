@@ -18,6 +18,8 @@ const RETURN_DURATION_MS = 150;
 interface SwipeToDeleteProps {
   /** Names the gesture for tests. */
   testID: string;
+  /** Receives false when a touch begins, and true when that touch becomes a swipe. */
+  onSwipeChange: (isSwipe: boolean) => void;
   onDelete: () => void;
   children: ReactNode;
 }
@@ -26,7 +28,12 @@ interface SwipeToDeleteProps {
  * The row always slides back, so it holds no state that list recycling or a failed deletion could
  * leave behind.
  */
-export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  testID,
+  onSwipeChange,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
   const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -35,6 +42,8 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
     .withTestId(testID)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onBegin(() => scheduleOnRN(onSwipeChange, false))
+    .onStart(() => scheduleOnRN(onSwipeChange, true))
     .onUpdate((event) => offset.set(Math.min(0, event.translationX)))
     .onEnd((event, isCompleted) => {
       if (isCompleted && event.translationX <= -DELETION_DISTANCE) scheduleOnRN(onDelete);
