@@ -34,7 +34,7 @@ describe('Back up', () => {
     await press(answer);
 
     expect(files.sharedFiles).toHaveLength(1);
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it('reports a failure to share', async () => {
@@ -44,7 +44,7 @@ describe('Back up', () => {
 
     await press('Create backup');
 
-    expect(screen.getByText(/^The backup could not be created/)).toBeOnTheScreen();
+    expect(screen.getByText(/^The backup could not be created/)).toBeVisible();
   });
 
   it('names the months that the backup will lack', async () => {
@@ -52,7 +52,7 @@ describe('Back up', () => {
 
     await press(/^Back up/);
 
-    expect(screen.getByText(/Glucose for November 2026/)).toBeOnTheScreen();
+    expect(screen.getByText(/Glucose for November 2026/)).toBeVisible();
   });
 });
 
@@ -84,9 +84,9 @@ describe('Restore', () => {
 
     await chooseFile(services, FIXTURE_TEXT);
 
-    expect(screen.getByRole('heading', { name: 'Backup of 2 December 2026' })).toBeOnTheScreen();
-    expect(screen.getByText('Entries: 15 Oct 2026 – 1 Dec 2026')).toBeOnTheScreen();
-    expect(screen.getByText(/^Reminders will be set for: Amlodipine 5 mg/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Backup of 2 December 2026' })).toBeVisible();
+    expect(screen.getByText('Entries: 15 Oct 2026 – 1 Dec 2026')).toBeVisible();
+    expect(screen.getByText(/^Reminders will be set for: Amlodipine 5 mg/)).toBeVisible();
     expect(await readStoredReadings(services, 'bloodPressure')).toEqual([]);
   });
 
@@ -100,7 +100,7 @@ describe('Restore', () => {
 
     await press('I understand');
 
-    expect(screen.getByRole('button', { name: /^Blood pressure, 128\/82/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Blood pressure, 128\/82/ })).toBeVisible();
   });
 
   it('names a medicine that stays stopped', async () => {
@@ -114,7 +114,7 @@ describe('Restore', () => {
 
     await chooseFile(await openSettings({ medicationChanges: [stopChange] }), FIXTURE_TEXT);
 
-    expect(screen.getByText(/no reminders for: Amlodipine 5 mg/)).toBeOnTheScreen();
+    expect(screen.getByText(/no reminders for: Amlodipine 5 mg/)).toBeVisible();
   });
 
   it.each([
@@ -124,7 +124,7 @@ describe('Restore', () => {
   ])('refuses a file with %s', async (expectedMessage, content, byteCount) => {
     await chooseFile(await openSettings(), content, byteCount);
 
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeVisible();
   });
 
   it('names a month that exceeds the row limit', async () => {
@@ -135,7 +135,7 @@ describe('Restore', () => {
 
     await press('Restore');
 
-    expect(screen.getByText(/more entries into January 2027/)).toBeOnTheScreen();
+    expect(screen.getByText(/more entries into January 2027/)).toBeVisible();
   });
 
   it('offers a retry when the write fails', async () => {
@@ -147,7 +147,7 @@ describe('Restore', () => {
 
     await press('Try again');
 
-    expect(screen.getByRole('heading', { name: 'Your diary is restored' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Your diary is restored' })).toBeVisible();
     expect(await readStoredReadings(services, 'bloodPressure')).toHaveLength(2);
   });
 });

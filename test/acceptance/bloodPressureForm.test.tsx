@@ -15,11 +15,11 @@ async function enterPressure(systolic, diastolic, contents = {}) {
 
 it('check 5: 185/95 is categorized as crisis and shows the care notice', async () => {
   const services = await enterPressure('185', '95');
-  expect(screen.getByText(CRISIS_ADVICE)).toBeOnTheScreen();
+  expect(screen.getByText(CRISIS_ADVICE)).toBeVisible();
 
   await press('Save');
-  expect(screen.getByRole('button', { name: /^185\/95.*Crisis/ })).toBeOnTheScreen();
-  expect(screen.getByText(CRISIS_ADVICE)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^185\/95.*Crisis/ })).toBeVisible();
+  expect(screen.getByText(CRISIS_ADVICE)).toBeVisible();
   expect(await readStoredReadings(services, 'bloodPressure')).toMatchObject([
     { systolic: 185, diastolic: 95, category: 'crisis' },
   ]);
@@ -51,26 +51,26 @@ it('confirms the save on History', async () => {
   await enterPressure('128', '82');
   await press('Save');
 
-  expect(screen.getByText('Reading saved')).toBeOnTheScreen();
+  expect(screen.getByText('Reading saved')).toBeVisible();
 });
 
 it('previews the category with its bounds and names the scale', async () => {
   await enterPressure('134', '86');
-  expect(screen.getByText('Stage 1')).toBeOnTheScreen();
-  expect(screen.getByText('Systolic 130–139 or diastolic 80–89')).toBeOnTheScreen();
-  expect(screen.getByText(/ACC\/AHA scale.*not a diagnosis/)).toBeOnTheScreen();
+  expect(screen.getByText('Stage 1')).toBeVisible();
+  expect(screen.getByText('Systolic 130–139 or diastolic 80–89')).toBeVisible();
+  expect(screen.getByText(/ACC\/AHA scale.*not a diagnosis/)).toBeVisible();
 });
 
 it('marks a low reading and gives advice', async () => {
   await enterPressure('88', '56');
-  expect(screen.getByText('Low')).toBeOnTheScreen();
-  expect(screen.getByText('This reading is low')).toBeOnTheScreen();
+  expect(screen.getByText('Low')).toBeVisible();
+  expect(screen.getByText('This reading is low')).toBeVisible();
 });
 
 it('shows neither an error nor a category while a value is half typed', async () => {
   await enterPressure('185', '9');
   expect(screen.queryByRole('alert')).toBeNull();
-  expect(screen.getByText('Enter both numbers to see the category')).toBeOnTheScreen();
+  expect(screen.getByText('Enter both numbers to see the category')).toBeVisible();
 });
 
 it('shows the limits when a half-typed value is left, but no error for a blank one', async () => {

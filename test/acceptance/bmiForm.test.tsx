@@ -20,11 +20,11 @@ async function enterImperialValues(feet, inches, pounds) {
 it('check 8: 5 ft 10 in and 180 lb shows 25.8, overweight, and is added to History', async () => {
   const services = await openCalculator(IMPERIAL);
   await enterImperialValues('5', '10', '180');
-  expect(screen.getByText('25.8')).toBeOnTheScreen();
-  expect(screen.getByText('Overweight')).toBeOnTheScreen();
+  expect(screen.getByText('25.8')).toBeVisible();
+  expect(screen.getByText('Overweight')).toBeVisible();
 
   await press('Save');
-  expect(screen.getByRole('button', { name: /^25\.8.*Overweight/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^25\.8.*Overweight/ })).toBeVisible();
   expect(await readStoredReadings(services, 'bmi')).toMatchObject([
     { heightCm: 177.8, category: 'over', inputUnits: 'imperial' },
   ]);
@@ -44,8 +44,8 @@ it('states the limits in the units entered', async () => {
   await openCalculator(IMPERIAL);
   await enterImperialValues('8', '3', '22');
   await press('Save');
-  expect(screen.getByText('Enter a height from 1 ft 8 in to 8 ft 2 in.')).toBeOnTheScreen();
-  expect(screen.getByText('Enter a weight from 22.1 to 771.6 lb.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a height from 1 ft 8 in to 8 ft 2 in.')).toBeVisible();
+  expect(screen.getByText('Enter a weight from 22.1 to 771.6 lb.')).toBeVisible();
 });
 
 describe('changing the units', () => {
@@ -69,6 +69,6 @@ describe('changing the units', () => {
   it('keeps the form guarded against closing', async () => {
     await enterMetricValuesAndChangeUnits();
     await press('Close');
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
 });

@@ -29,9 +29,9 @@ describe('import', () => {
   it('previews the range, missing times and skipped rows before saving', async () => {
     const services = await previewFile(PRESSURE_FILE);
 
-    expect(screen.getByText('14 Mar 2026 – 15 Mar 2026')).toBeOnTheScreen();
-    expect(screen.getByText('1 reading has no time and will be saved at 12:00.')).toBeOnTheScreen();
-    expect(screen.getByText('Line 4 · 1210/78')).toBeOnTheScreen();
+    expect(screen.getByText('14 Mar 2026 – 15 Mar 2026')).toBeVisible();
+    expect(screen.getByText('1 reading has no time and will be saved at 12:00.')).toBeVisible();
+    expect(screen.getByText('Line 4 · 1210/78')).toBeVisible();
     expect(await readStoredReadings(services, 'bloodPressure')).toEqual([]);
   });
 
@@ -52,7 +52,7 @@ describe('import', () => {
     const services = await previewFile('Date,Weight\n03/04/2026,176', {
       bmi: [buildBMIEntry({ heightCm: 177.8 })],
     });
-    expect(screen.getByText('Answer above to continue')).toBeOnTheScreen();
+    expect(screen.getByText('Answer above to continue')).toBeVisible();
 
     await press(/^4 March 2026/, 'radio');
     await press('lb', 'radio');
@@ -80,7 +80,7 @@ describe('import', () => {
   it('needs a height before it saves a weight', async () => {
     const services = await previewFile(WEIGHT_FILE, { settings: { unitSystem: 'imperial' } });
     await press('Import 1 reading');
-    expect(screen.getByText(/1.ft.8.in .* 8.ft.2.in/)).toBeOnTheScreen();
+    expect(screen.getByText(/1.ft.8.in .* 8.ft.2.in/)).toBeVisible();
 
     await enterText(/feet/i, '5');
     await enterText(/inches/i, '10');
@@ -105,7 +105,7 @@ describe('import', () => {
     await press(/^Columns/);
     await press('Back');
 
-    expect(screen.getByRole('button', { name: 'Import 2 readings' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Import 2 readings' })).toBeVisible();
   });
 
   it('requires an encoding for text that is not UTF-8', async () => {
@@ -122,13 +122,13 @@ describe('import', () => {
   it('explains how to save a spreadsheet as CSV', async () => {
     await previewFile('PK\x03\x04');
 
-    expect(screen.getByText(/choose Save As and then CSV UTF-8/)).toBeOnTheScreen();
+    expect(screen.getByText(/choose Save As and then CSV UTF-8/)).toBeVisible();
   });
 
   it('refuses a file above 20 MB by its size', async () => {
     await previewFile(PRESSURE_FILE, {}, 21_000_000);
 
-    expect(screen.getByText(/larger than 20 MB/)).toBeOnTheScreen();
+    expect(screen.getByText(/larger than 20 MB/)).toBeVisible();
   });
 
   it('keeps the preview after a failed write and saves once on retry', async () => {
@@ -159,9 +159,7 @@ describe('export', () => {
     services.files.setNextPickedFile(name, text);
     await press('Choose a file');
 
-    expect(
-      screen.getByText('The readings in this file are already in your diary.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('The readings in this file are already in your diary.')).toBeVisible();
   });
 
   it('shares the dose history', async () => {
@@ -186,6 +184,6 @@ describe('export', () => {
     await openExport();
     await press('Share CSV file');
 
-    expect(screen.getByText(/could not be shared/)).toBeOnTheScreen();
+    expect(screen.getByText(/could not be shared/)).toBeVisible();
   });
 });

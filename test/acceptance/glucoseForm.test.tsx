@@ -12,10 +12,10 @@ async function enterGlucose(text, glucoseUnit = 'mgDl') {
 it('check 7: 7.0 mmol/L fasting is stored as 126.1 mg/dL and shown as high', async () => {
   const services = await enterGlucose('7.0', 'mmolL');
   await press('Fasting', 'radio');
-  expect(screen.getByText('7.0 or higher')).toBeOnTheScreen();
+  expect(screen.getByText('7.0 or higher')).toBeVisible();
 
   await press('Save');
-  expect(screen.getByRole('button', { name: /^7\.0.*High/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^7\.0.*High/ })).toBeVisible();
   expect(await readStoredReadings(services, 'glucose')).toMatchObject([
     { valueMgDl: expect.closeTo(126.1, 1), context: 'fasting', range: 'high' },
   ]);
@@ -30,10 +30,10 @@ it('refuses to save without a meal context', async () => {
 
 it('previews the range of the selected meal context', async () => {
   await enterGlucose('7,2', 'mmolL');
-  expect(screen.getByText('Choose when you measured to see the range')).toBeOnTheScreen();
+  expect(screen.getByText('Choose when you measured to see the range')).toBeVisible();
   await press('Before meal', 'radio');
-  expect(screen.getByText('Normal')).toBeOnTheScreen();
-  expect(screen.getByText('3.9–7.7')).toBeOnTheScreen();
+  expect(screen.getByText('Normal')).toBeVisible();
+  expect(screen.getByText('3.9–7.7')).toBeVisible();
 });
 
 it.each([
@@ -42,7 +42,7 @@ it.each([
 ])('shows for %s mg/dL the notice "%s"', async (text, title) => {
   await enterGlucose(text);
   await advanceTime(1500);
-  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(screen.getByText(title)).toBeVisible();
 });
 
 it('shows no low-sugar notice for 25 on the way to 250', async () => {

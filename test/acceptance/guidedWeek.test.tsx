@@ -82,11 +82,11 @@ it(
       await press(date === '2027-01-18' ? 'See the result' : 'Done');
     }
 
-    expect(screen.getByText('Average of 24 readings')).toBeOnTheScreen();
-    expect(screen.getByText('132/82')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Morning: 137/86 mmHg, 12 readings')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Evening: 127/79 mmHg, 12 readings')).toBeOnTheScreen();
-    expect(screen.getByText('At or above 130/80')).toBeOnTheScreen();
+    expect(screen.getByText('Average of 24 readings')).toBeVisible();
+    expect(screen.getByText('132/82')).toBeVisible();
+    expect(screen.getByLabelText('Morning: 137/86 mmHg, 12 readings')).toBeVisible();
+    expect(screen.getByLabelText('Evening: 127/79 mmHg, 12 readings')).toBeVisible();
+    expect(screen.getByText('At or above 130/80')).toBeVisible();
     expect(await readStoredReadings(services, 'bloodPressure')).toHaveLength(28);
     expect(await countReminders(services)).toBe(0);
   },
@@ -109,8 +109,8 @@ describe('starting a week', () => {
     await renderApp();
     await press(/^Guided week/);
     await pickDateTime(/^Morning reminder/, '13:00');
-    expect(screen.getByText('Choose a time from 04:00 to 11:59.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Morning reminder: 07:30' })).toBeOnTheScreen();
+    expect(screen.getByText('Choose a time from 04:00 to 11:59.')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Morning reminder: 07:30' })).toBeVisible();
   });
 
   it('offers the system settings when notifications are denied', async () => {
@@ -124,7 +124,7 @@ describe('starting a week', () => {
 
   it('warns on Home while notifications are not allowed', async () => {
     await renderApp(buildWeek('2027-01-12'));
-    expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
+    expect(screen.getByText('Reminders are off')).toBeVisible();
   });
 
   it('offers the exact-alarm setting only on Android', async () => {
@@ -141,9 +141,7 @@ describe('starting a week', () => {
     services.notificationScheduler.state.failsToSchedule = true;
     await press(/^Guided week/);
     await press('Start the week');
-    expect(
-      screen.getByText('Your week is saved, but a reminder may not arrive.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Your week is saved, but a reminder may not arrive.')).toBeVisible();
   });
 
   it('counts no missed morning after a start in the evening from History', async () => {
@@ -152,8 +150,8 @@ describe('starting a week', () => {
     await press(/^Blood pressure/);
     await press(/^Guided week/);
     await press('Start the week');
-    expect(screen.getByLabelText('Measurements done: 0 of 13')).toBeOnTheScreen();
-    expect(screen.getByText('Evening measurement')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Measurements done: 0 of 13')).toBeVisible();
+    expect(screen.getByText('Evening measurement')).toBeVisible();
   });
 });
 
@@ -167,7 +165,7 @@ describe('a session', () => {
     services.clock.setTime(createdAt);
     services.clock.advanceBy(20_000);
     await press('Take the second reading');
-    expect(screen.getByText('0:40')).toBeOnTheScreen();
+    expect(screen.getByText('0:40')).toBeVisible();
   });
 
   it('counts the minute while the app is in the background', async () => {
@@ -175,7 +173,7 @@ describe('a session', () => {
     await openForm();
     await saveReading('128/82');
     await returnToAppAt(services, '2027-01-12T09:01:10+05:00');
-    expect(screen.getByText('Second reading')).toBeOnTheScreen();
+    expect(screen.getByText('Second reading')).toBeVisible();
   });
 
   it('keeps the screen awake during the minute', async () => {
@@ -192,15 +190,15 @@ describe('a session', () => {
     await press('Time my 5 minutes of rest');
     services.clock.advanceBy(300_000);
     await advanceTime();
-    expect(screen.getByText('First reading')).toBeOnTheScreen();
+    expect(screen.getByText('First reading')).toBeVisible();
   });
 
   it('shows the care notice after a crisis reading is saved', async () => {
     await renderApp(buildWeek('2027-01-12'));
     await openForm();
     await saveReading('185/95');
-    expect(screen.getByText(/Your first reading is saved/)).toBeOnTheScreen();
-    expect(screen.getByText(/call emergency services/)).toBeOnTheScreen();
+    expect(screen.getByText(/Your first reading is saved/)).toBeVisible();
+    expect(screen.getByText(/call emergency services/)).toBeVisible();
   });
 
   it('saves one reading when a failed write is retried', async () => {
@@ -220,7 +218,7 @@ describe('a session', () => {
     await openForm();
     await enterText('Systolic', '128');
     await press('Close');
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
 
   it('says that a reading saved after the session has ended does not count', async () => {
@@ -228,7 +226,7 @@ describe('a session', () => {
     await openForm();
     await returnToAppAt(services, '2027-01-12T14:00:00+05:00');
     await saveReading('128/82');
-    expect(screen.getByText(/saved in your diary but does not count/)).toBeOnTheScreen();
+    expect(screen.getByText(/saved in your diary but does not count/)).toBeVisible();
   });
 
   it('cancels its reminder when it is completed early', async () => {
@@ -247,7 +245,7 @@ describe('an active week', () => {
     const [notification] = await services.notificationScheduler.listPresented();
     act(() => services.notificationScheduler.respond(notification, 'open'));
     await advanceTime();
-    expect(screen.getByRole('button', { name: 'Stop the week' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Stop the week' })).toBeVisible();
   });
 
   it('reschedules when a reminder time changes', async () => {
@@ -266,7 +264,7 @@ describe('an active week', () => {
     await press('Stop now');
     expect(
       screen.getByText('An average needs at least 12 readings after day 1. This week has 8.'),
-    ).toBeOnTheScreen();
+    ).toBeVisible();
     expect(await countReminders(services)).toBe(0);
   });
 });
@@ -288,7 +286,7 @@ describe('a past week', () => {
     await openPastWeek();
     await press(/^Threshold your doctor uses/);
     await press('135/85 mmHg (ESH, NICE, JSH)', 'radio');
-    expect(screen.getByText('Below 135/85')).toBeOnTheScreen();
+    expect(screen.getByText('Below 135/85')).toBeVisible();
   });
 
   it('has a new average after a reading is edited', async () => {
@@ -297,21 +295,21 @@ describe('a past week', () => {
     await enterText('Systolic', '156');
     await press('Save');
     await press('Back');
-    expect(screen.getByLabelText('Morning: 136/81 mmHg, 6 readings')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Morning: 136/81 mmHg, 6 readings')).toBeVisible();
   });
 
   it('has too few readings after one of 12 is deleted', async () => {
     await openPastWeek();
     await openReading();
     await press('Delete reading');
-    expect(screen.getByText('Too few readings')).toBeOnTheScreen();
+    expect(screen.getByText('Too few readings')).toBeVisible();
   });
 
   it('opens the report with its dates', async () => {
     await openPastWeek();
     await press('Create a report');
-    expect(screen.getByRole('button', { name: /: 1 Dec 2026$/ })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /: 7 Dec 2026$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /: 1 Dec 2026$/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /: 7 Dec 2026$/ })).toBeVisible();
   });
 
   it('keeps its readings when it is deleted', async () => {

@@ -43,7 +43,7 @@ describe('doses', () => {
     await press('Settings', 'tab');
     await press('Delete all data');
     await enterText('Type DELETE to confirm', 'DELETE');
-    expect(screen.getByText('Undo')).toBeOnTheScreen();
+    expect(screen.getByText('Undo')).toBeVisible();
 
     await press('Delete everything');
 
@@ -61,13 +61,13 @@ describe('doses', () => {
     const services = await renderWithMedication();
     services.clock.advanceBy(MS_PER_HOUR);
     await advanceTime(MS_PER_MINUTE);
-    expect(screen.getByText('Missed')).toBeOnTheScreen();
+    expect(screen.getByText('Missed')).toBeVisible();
   });
 
   it('logs an as-needed dose in one tap and shows when it was taken', async () => {
     await renderWithMedication({ frequency: 'asNeeded' });
     await press('Record dose: Amlodipine');
-    expect(screen.getByText('Last taken: Today, 09:00')).toBeOnTheScreen();
+    expect(screen.getByText('Last taken: Today, 09:00')).toBeVisible();
   });
 
   it('shows when each medicine was last taken after a time-zone change', async () => {
@@ -76,7 +76,7 @@ describe('doses', () => {
     services.clock.advanceBy(14 * MS_PER_HOUR);
     services.clock.setTimeZone(NEW_YORK);
     await setAppState('active');
-    expect(screen.getByText('Last taken: 14 h ago')).toBeOnTheScreen();
+    expect(screen.getByText('Last taken: 14 h ago')).toBeVisible();
   });
 
   it('corrects a missed dose and its time from the history', async () => {
@@ -99,7 +99,7 @@ describe('doses', () => {
     await press('Taken', 'radio');
     await pickDateTime(/^Time/, '11:00');
     await press('Save');
-    expect(screen.getByText(/This time is in the future/)).toBeOnTheScreen();
+    expect(screen.getByText(/This time is in the future/)).toBeVisible();
   });
 });
 
@@ -112,16 +112,16 @@ describe('editor', () => {
     await press('Remove 08:00');
     await press('Save');
 
-    expect(screen.getByText('Enter the name of the medicine.')).toBeOnTheScreen();
-    expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
-    expect(screen.getByText('Add at least one reminder time.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter the name of the medicine.')).toBeVisible();
+    expect(screen.getByText('Choose at least one day.')).toBeVisible();
+    expect(screen.getByText('Add at least one reminder time.')).toBeVisible();
   });
 
   it('says that a time change starts tomorrow once a dose was due', async () => {
     await renderWithMedication();
     await press(/Daily at 08:00/);
     await pickDateTime(/^Reminder time/, '10:00');
-    expect(screen.getByText(/the new schedule starts tomorrow/)).toBeOnTheScreen();
+    expect(screen.getByText(/the new schedule starts tomorrow/)).toBeVisible();
   });
 
   it('asks before discarding changes', async () => {
@@ -129,7 +129,7 @@ describe('editor', () => {
     await press(/Daily at 08:00/);
     await enterText('Dosage', '10 mg');
     await press('Close');
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
 
   it('saves one medication on retry after a failed write', async () => {
@@ -147,7 +147,7 @@ describe('editor', () => {
     await press(/^Active/, 'switch');
     await press('Save');
 
-    expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Paused' })).toBeVisible();
     expect(await services.notificationScheduler.listScheduled()).toEqual([]);
   });
 
@@ -161,6 +161,6 @@ describe('editor', () => {
 
     expect(
       screen.getByRole('button', { name: 'Amlodipine, 5 mg, 08:00, Taken 09:00' }),
-    ).toBeOnTheScreen();
+    ).toBeVisible();
   });
 });

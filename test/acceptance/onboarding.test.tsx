@@ -5,7 +5,7 @@ import { createPhoneServices, launchApp, press, readStoredDiary, restartApp } fr
 it('says that the app measures neither blood pressure nor blood sugar', async () => {
   await launchApp();
 
-  expect(screen.getByText(/^It does not measure blood pressure or blood sugar/)).toBeOnTheScreen();
+  expect(screen.getByText(/^It does not measure blood pressure or blood sugar/)).toBeVisible();
 });
 
 it('starts with the units of the region', async () => {

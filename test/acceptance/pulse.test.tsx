@@ -50,7 +50,7 @@ describe('camera permission', () => {
     const services = await startCheck({ permission: 'undetermined', promptResult: 'denied' });
     await press('Continue');
 
-    expect(screen.getByText(/^The camera reads your pulse from your fingertip/)).toBeOnTheScreen();
+    expect(screen.getByText(/^The camera reads your pulse from your fingertip/)).toBeVisible();
     await press('Open Settings');
     expect(services.system.openSettingsCount).toBe(1);
     expect(await readStoredReadings(services, 'pulse')).toEqual([]);
@@ -65,7 +65,7 @@ describe('camera permission', () => {
   it('offers Settings after a refusal that leaves the permission undetermined', async () => {
     await startCheck({ permission: 'undetermined', promptResult: 'undetermined' });
     await press('Continue');
-    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   });
 
   it('starts the check on return from Settings with the permission granted', async () => {
@@ -84,7 +84,7 @@ describe('finger contact', () => {
     expect(getProgressPercent()).toBe(40);
 
     await deliverFrames(services, 4000, { finger: 'absent' });
-    expect(screen.getByText('Place finger')).toBeOnTheScreen();
+    expect(screen.getByText('Place finger')).toBeVisible();
     expect(getProgressPercent()).toBe(0);
   });
 
@@ -92,13 +92,13 @@ describe('finger contact', () => {
     const services = await startCheck();
     await deliverFrames(services, 10_000);
     await deliverFrames(services, 2000, { finger: 'absent' });
-    expect(screen.getByText('The timer is paused')).toBeOnTheScreen();
+    expect(screen.getByText('The timer is paused')).toBeVisible();
     expect(getProgressPercent()).toBe(40);
   });
 
   it('prompts for the flash when the finger is dim', async () => {
     await startCheck({ finger: 'dim' });
-    expect(screen.getByText('Cover the flash too')).toBeOnTheScreen();
+    expect(screen.getByText('Cover the flash too')).toBeVisible();
   });
 
   it('asks the camera for more exposure when the finger is dim', async () => {
@@ -110,7 +110,7 @@ describe('finger contact', () => {
 describe('a running check', () => {
   it('shows the running BPM', async () => {
     await deliverFrames(await startCheck({ bpm: 90 }), 12_000);
-    expect(screen.getByText('90')).toBeOnTheScreen();
+    expect(screen.getByText('90')).toBeVisible();
   });
 
   it('announces the remaining time every 5 s', async () => {
@@ -137,9 +137,9 @@ describe('a completed check', () => {
     expect(await readStoredReadings(services, 'pulse')).toMatchObject([
       { bpm: 68, durationSec: 25, signalQuality: 'good' },
     ]);
-    expect(screen.getByRole('button', { name: /^68 BPM/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^68 BPM/ })).toBeVisible();
     await press('Back');
-    expect(screen.getByRole('button', { name: /^Pulse, 68 BPM/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Pulse, 68 BPM/ })).toBeVisible();
   });
 
   it('measures a replayed recording on its own timestamps', async () => {
@@ -165,14 +165,14 @@ describe('a completed check', () => {
 
   it('gives advice and no number for noise', async () => {
     await completeCheck(await startCheck({ hasPulse: false }));
-    expect(screen.getByText('No clear pulse found')).toBeOnTheScreen();
-    expect(screen.getByText('Warm your hand first')).toBeOnTheScreen();
+    expect(screen.getByText('No clear pulse found')).toBeVisible();
+    expect(screen.getByText('Warm your hand first')).toBeVisible();
   });
 
   it('starts from zero on Try again', async () => {
     await completeCheck(await startCheck({ hasPulse: false }));
     await press('Try again');
-    expect(screen.getByText('25 seconds left')).toBeOnTheScreen();
+    expect(screen.getByText('25 seconds left')).toBeVisible();
   });
 });
 
@@ -196,14 +196,14 @@ describe('an abandoned check', () => {
     await startCheck();
     await setAppState('inactive');
     await setAppState('active');
-    expect(screen.getByText('The check was interrupted')).toBeOnTheScreen();
+    expect(screen.getByText('The check was interrupted')).toBeVisible();
   });
 });
 
 describe('camera problems', () => {
   it('shows an error when the camera fails to start', async () => {
     await startCheck({ fault: 'startFailure' });
-    expect(screen.getByText('The camera did not respond')).toBeOnTheScreen();
+    expect(screen.getByText('The camera did not respond')).toBeVisible();
   });
 
   it('shows an error after 3 s without a frame', async () => {
@@ -212,7 +212,7 @@ describe('camera problems', () => {
     await advanceTime(2900);
     expect(screen.queryByText('The camera did not respond')).toBeNull();
     await advanceTime(100);
-    expect(screen.getByText('The camera did not respond')).toBeOnTheScreen();
+    expect(screen.getByText('The camera did not respond')).toBeVisible();
   });
 
   it.each([
@@ -220,13 +220,13 @@ describe('camera problems', () => {
     ['noTorch', 'This camera has no flash'],
   ])('explains %s before any permission prompt', async (availability, title) => {
     await startCheck({ availability, permission: 'undetermined' });
-    expect(screen.getByText(title)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Enter by hand' })).toBeOnTheScreen();
+    expect(screen.getByText(title)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Enter by hand' })).toBeVisible();
   });
 
   it('opens the pulse form from Enter by hand', async () => {
     await startCheck({ availability: 'noTorch' });
     await press('Enter by hand');
-    expect(screen.getByRole('heading', { name: 'Add pulse' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Add pulse' })).toBeVisible();
   });
 });

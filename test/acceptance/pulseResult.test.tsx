@@ -48,7 +48,7 @@ it('saves the result with its tag and note, at the time of the check', async () 
 it('saves nothing on Discard', async () => {
   const services = await openResult();
   await press('Discard');
-  expect(screen.getByRole('button', { name: 'Measure pulse' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Measure pulse' })).toBeVisible();
   expect(await readStoredReadings(services, 'pulse')).toEqual([]);
 });
 
@@ -56,20 +56,20 @@ it('asks before Discard loses a note', async () => {
   await openResult();
   await enterText('Note', 'Before coffee');
   await press('Discard');
-  expect(screen.getByText('Discard this result?')).toBeOnTheScreen();
+  expect(screen.getByText('Discard this result?')).toBeVisible();
 });
 
 it('asks before an untouched result is closed', async () => {
   await openResult();
   await press('Close');
-  expect(screen.getByText('Your pulse of 72 BPM has not been saved.')).toBeOnTheScreen();
+  expect(screen.getByText('Your pulse of 72 BPM has not been saved.')).toBeVisible();
   await press('Keep result');
-  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeVisible();
 });
 
 it('warns about a poor result and offers another check', async () => {
   const { pulseCamera } = await openResult({ rhythmIrregularity: 0.3 });
-  expect(screen.getByText(POOR_WARNING)).toBeOnTheScreen();
+  expect(screen.getByText(POOR_WARNING)).toBeVisible();
   await press('Measure again');
   expect(pulseCamera.isTorchOn()).toBe(true);
 });

@@ -57,7 +57,7 @@ describe('date and time', () => {
     await pickDateTime(/^Date/, '2026-12-24');
     await pickDateTime(/^Time/, '19:30');
     await press('Save');
-    expect(screen.getByRole('button', { name: /^128\/82/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^128\/82/ })).toBeVisible();
     expect(await readPressures(services)).toMatchObject([
       { measuredAt: '2026-12-24T19:30:00+05:00' },
     ]);
@@ -101,7 +101,7 @@ describe('closing', () => {
   it('leaves an untouched form at once', async () => {
     await openStoredReading('bmi', buildBMIEntry());
     await press('Close');
-    expect(screen.getByRole('button', { name: ROW_NAME })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: ROW_NAME })).toBeVisible();
   });
 
   it('asks about a changed value and keeps it on "Keep editing"', async () => {
@@ -159,9 +159,9 @@ describe('editing', () => {
   it('the BPM of a camera reading says that it becomes a hand entry', async () => {
     await openStoredReading('pulse', buildPulseReading());
     await enterText('Pulse', '75');
-    expect(screen.getByText(/saved as entered by hand/)).toBeOnTheScreen();
+    expect(screen.getByText(/saved as entered by hand/)).toBeVisible();
     await press('Save');
-    expect(screen.getByRole('button', { name: /^75.*Entered by hand/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^75.*Entered by hand/ })).toBeVisible();
   });
 
   it('offers Delete, which Undo reverts', async () => {

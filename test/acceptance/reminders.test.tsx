@@ -28,7 +28,7 @@ it('check 9: Taken on the notification marks the dose taken and adherence shows 
   await respondToNotification(services, 'taken');
 
   expect(await readTodaysDoses(services)).toEqual(['09:01 taken']);
-  expect(screen.getByText('100%')).toBeOnTheScreen();
+  expect(screen.getByText('100%')).toBeVisible();
 });
 
 it('check 9: Taken on the notification works from a cold start', async () => {
@@ -42,7 +42,7 @@ it('check 9: Taken on the notification works from a cold start', async () => {
   await launchApp(services);
 
   expect(await readTodaysDoses(services)).toEqual(['09:01 taken']);
-  expect(screen.getByText('100%')).toBeOnTheScreen();
+  expect(screen.getByText('100%')).toBeVisible();
 });
 
 it('handles a response that is delivered twice once', async () => {
@@ -55,7 +55,7 @@ it('handles a response that is delivered twice once', async () => {
   act(() => services.notificationScheduler.respond(notification, 'taken'));
   await advanceTime();
 
-  expect(screen.getByText('Amlodipine marked as taken')).toBeOnTheScreen();
+  expect(screen.getByText('Amlodipine marked as taken')).toBeVisible();
 });
 
 it('says when a dose was already taken', async () => {
@@ -67,7 +67,7 @@ it('says when a dose was already taken', async () => {
   act(() => services.notificationScheduler.respond(notification, 'skipped'));
   await advanceTime();
 
-  expect(screen.getByText('Already taken at 09:01')).toBeOnTheScreen();
+  expect(screen.getByText('Already taken at 09:01')).toBeVisible();
 });
 
 it('gives the date of an answer from an earlier day', async () => {
@@ -80,7 +80,7 @@ it('gives the date of an answer from an earlier day', async () => {
   act(() => services.notificationScheduler.respond(notification, 'taken'));
   await advanceTime();
 
-  expect(screen.getByText('Already taken: Yesterday, 09:01')).toBeOnTheScreen();
+  expect(screen.getByText('Already taken: Yesterday, 09:01')).toBeVisible();
 });
 
 it('names the date when a notification from an earlier day is answered', async () => {
@@ -90,7 +90,7 @@ it('names the date when a notification from an earlier day is answered', async (
 
   await respondToNotification(services, 'taken');
 
-  expect(screen.getByText('Amlodipine marked as taken · Yesterday, 09:01')).toBeOnTheScreen();
+  expect(screen.getByText('Amlodipine marked as taken · Yesterday, 09:01')).toBeVisible();
 });
 
 it('stores an answer on retry after a failed write', async () => {
@@ -128,7 +128,7 @@ it('shows a scheduling failure and keeps the medication', async () => {
   await addMedicationAt('20:00');
   await press('Show medicine names');
 
-  expect(screen.getByText('Some reminders could not be set')).toBeOnTheScreen();
+  expect(screen.getByText('Some reminders could not be set')).toBeVisible();
   expect((await readStoredDiary(services)).medications).toHaveLength(1);
 });
 

@@ -21,7 +21,7 @@ async function openReport() {
 
 it('shares the last 30 days without notes by default', async () => {
   const printer = await openReport();
-  expect(screen.getByText('Sharing sends your health data out of this app.')).toBeOnTheScreen();
+  expect(screen.getByText('Sharing sends your health data out of this app.')).toBeVisible();
   await press('Share PDF');
 
   const [{ fileName, html }] = printer.sharedJobs;
@@ -48,7 +48,7 @@ it('explains an empty range and disables sharing', async () => {
   await openReport();
   await pickDateTime(/^To/, '2027-01-05');
 
-  expect(screen.getByText('Nothing to report')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing to report')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
 });
 
@@ -56,7 +56,7 @@ it('shows progress until the PDF exists', async () => {
   const printer = await openReport();
   printer.printDurationMs = SLOW_PRINT_DURATION_MS;
   await press('Share PDF');
-  expect(screen.getByRole('progressbar', { name: 'Creating your report…' })).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Creating your report…' })).toBeVisible();
 
   await advanceTime(SLOW_PRINT_DURATION_MS);
   expect(screen.queryByRole('progressbar', { name: 'Creating your report…' })).toBeNull();
@@ -79,7 +79,7 @@ it.each(['failsPrinting', 'failsSharing'])(
     printer[flag] = true;
     await press('All', 'radio');
     await press('Share PDF');
-    expect(screen.getByText('The report could not be created or shared.')).toBeOnTheScreen();
+    expect(screen.getByText('The report could not be created or shared.')).toBeVisible();
 
     printer[flag] = false;
     await press('Try again');

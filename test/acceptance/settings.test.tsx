@@ -67,8 +67,8 @@ it('applies a language at once, also to a tab that is already open', async () =>
   await press('Deutsch', 'radio');
   await press(t('common.tabs.Home'), 'tab');
 
-  expect(screen.getByText(/^Dienstag/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: t('readings.add.bloodPressure') })).toBeOnTheScreen();
+  expect(screen.getByText(/^Dienstag/)).toBeVisible();
+  expect(screen.getByRole('button', { name: t('readings.add.bloodPressure') })).toBeVisible();
 });
 
 it('applies a glucose unit at once', async () => {
@@ -77,7 +77,7 @@ it('applies a glucose unit at once', async () => {
   await press('mmol/L', 'radio');
   await press('Home', 'tab');
 
-  expect(screen.getByRole('button', { name: /^Glucose, 7\.0 mmol\/L/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Glucose, 7\.0 mmol\/L/ })).toBeVisible();
 });
 
 it('applies imperial units at once', async () => {
@@ -87,7 +87,7 @@ it('applies imperial units at once', async () => {
   await press('Home', 'tab');
   await press(/^BMI/);
 
-  expect(screen.getByRole('button', { name: /180\.0 lb/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /180\.0 lb/ })).toBeVisible();
 });
 
 it('keeps a setting unchanged and offers a retry when the write fails', async () => {
@@ -104,12 +104,12 @@ it('keeps a setting unchanged and offers a retry when the write fails', async ()
 
 it('shows the version, the disclaimer and what is collected', async () => {
   await openSettings();
-  expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
-  expect(screen.getByText(/^This app is not a medical device/)).toBeOnTheScreen();
+  expect(screen.getByText('Version 1.0.0')).toBeVisible();
+  expect(screen.getByText(/^This app is not a medical device/)).toBeVisible();
 
   await press('What is and is not collected');
 
-  expect(screen.getByRole('heading', { name: 'Never collected' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Never collected' })).toBeVisible();
 });
 
 describe('Delete all data', () => {
@@ -131,7 +131,7 @@ describe('Delete all data', () => {
 
     await press('Delete everything');
 
-    expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'I understand' })).toBeVisible();
     expect(await readStoredReadings(services, 'bloodPressure')).toEqual([]);
   });
 
@@ -145,7 +145,7 @@ describe('Delete all data', () => {
     await press('Settings', 'tab');
     await press('Delete all data');
     await enterText('Type DELETE to confirm', 'delete');
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
 
     await press('Delete everything');
 
@@ -158,7 +158,7 @@ describe('Delete all data', () => {
 
     await press('Delete everything');
 
-    expect(screen.getByText(/Nothing was changed/)).toBeOnTheScreen();
+    expect(screen.getByText(/Nothing was changed/)).toBeVisible();
     expect(await readStoredReadings(services, 'bloodPressure')).toHaveLength(1);
   });
 
@@ -166,10 +166,10 @@ describe('Delete all data', () => {
     const { files } = await typeWord('delete');
     jest.spyOn(files, 'deleteCachedFiles').mockRejectedValueOnce(new Error('Unable to delete'));
     await press('Delete everything');
-    expect(screen.getByText(/may still be on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText(/may still be on this phone/)).toBeVisible();
 
     await press('Try again');
 
-    expect(screen.getByText('All data has been deleted.')).toBeOnTheScreen();
+    expect(screen.getByText('All data has been deleted.')).toBeVisible();
   });
 });
